@@ -1,0 +1,23 @@
+import { randomUUID } from "node:crypto";
+import pg from "pg";
+
+/** A PostgreSQL server on which tests may create databases. Without it they use PGlite. */
+export const testPostgresUrl = process.env.TEST_DATABASE_URL;
+
+const administer = async (statement) => {
+  const client = new pg.Client(testPostgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+/** A new, empty PostgreSQL database, as `{url, drop}`. */
+export const createTestDatabase = async () => {
+  const name = `bedside_${randomUUID().replaceAll("-", "")}`;
+  await administer(`create database ${name}`);
+  const url = new URL(testPostgresUrl);
+  url.pathname = name;
+  return {
+    url: url.href,
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
+};
