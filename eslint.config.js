@@ -14,7 +14,7 @@ export default [
   {
     languageOptions: { ecmaVersion: "latest" },
     plugins: { import: imports },
-    settings: { "import/ignore": ["node_modules", "\\.json$"] },
+    settings: { "import/ignore": ["node_modules", "\\.(json|png|wav)$"] },
     rules: {
       eqeqeq: ["error", "smart"],
       "prefer-const": "error",
@@ -81,7 +81,8 @@ export default [
     },
   },
   {
-    files: ["app/**/*.test.js", "app/test/**"],
+    files: ["app/*.config.js", "app/plugins/**", "app/test/**"],
+    rules: { "no-console": "off" },
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ];

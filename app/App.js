@@ -1,0 +1,5 @@
+import AppShell from "./src/navigation/AppShell";
+
+const App = () => <AppShell />;
+
+export default App;

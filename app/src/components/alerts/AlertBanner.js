@@ -1,0 +1,3 @@
+const AlertBanner = () => null;
+
+export default AlertBanner;

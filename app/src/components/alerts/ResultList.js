@@ -1,0 +1,3 @@
+const ResultList = () => null;
+
+export default ResultList;

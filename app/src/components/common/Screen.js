@@ -1,0 +1,111 @@
+import { useContext } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, space } from "../../constant/theme";
+import AlertBanner from "../alerts/AlertBanner";
+import CacheBanner from "./CacheBanner";
+import PatientBanner from "./PatientBanner";
+import QueryState, { usableData } from "./QueryState";
+import ScreenHeader from "./ScreenHeader";
+
+const BANNER_SHARE_OF_HEIGHT = 0.35;
+
+/**
+ * The frame of every screen, top to bottom: header, alert banner, `patient` banner, cache
+ * banner, `top` (filters or a scanner), content, and the `footer` that pins the main action.
+ * With a `query`, `children` and `footer` may be functions of its data, and wait for it.
+ * `scroll={false}` is for content that scrolls itself, such as an ItemList.
+ */
+const Screen = ({
+  title,
+  action,
+  progress,
+  onBack,
+  patient,
+  query,
+  top,
+  footer,
+  scroll = true,
+  children,
+}) => {
+  const navigation = useNavigation();
+  const inFront = useIsFocused();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  const data = usableData(query);
+  const ready = !query || data !== undefined;
+  const actions =
+    ready && (typeof footer === "function" ? footer(data) : footer);
+  const content = query ? (
+    <QueryState query={query}>{children}</QueryState>
+  ) : (
+    children
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenHeader
+        {...{ title, action, progress, inFront }}
+        onBack={onBack ?? (inTab ? undefined : navigation.goBack)}
+      />
+      <AlertBanner />
+      {patient && (
+        <PatientBanner
+          patient={patient}
+          maxHeight={height * BANNER_SHARE_OF_HEIGHT}
+        />
+      )}
+      {query && <CacheBanner query={query} />}
+      {top}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{content}</View>
+      )}
+      {actions ? (
+        <View style={styles.footer}>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      ) : null}
+      {!inTab && (
+        <View style={[{ height: bottom }, actions && styles.underFooter]} />
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { ...column, gap: space.m, padding: space.l },
+  fill: { ...column, flex: 1 },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  actions: {
+    ...column,
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  underFooter: { backgroundColor: colors.surface },
+});
+
+export default Screen;

@@ -1,0 +1,62 @@
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TARGET, colors, space } from "../../constant/theme";
+import AppText from "./AppText";
+import FlowProgress from "./FlowProgress";
+import IconButton from "./IconButton";
+
+/** Blue; or white, with a row of step icons, when given `progress`. */
+const ScreenHeader = ({ title, onBack, action, progress, inFront = true }) => {
+  const { top } = useSafeAreaInsets();
+  const ink = progress ? colors.ink : colors.onAction;
+  return (
+    <View style={[progress ? styles.flow : styles.blue, { paddingTop: top }]}>
+      {inFront && <StatusBar style={progress ? "dark" : "light"} />}
+      <View style={[styles.bar, progress && styles.flowBar]}>
+        <View style={styles.side}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              color={ink}
+              onPress={onBack}
+            />
+          )}
+        </View>
+        <AppText
+          role="heading"
+          variant="title"
+          color={ink}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.side}>
+          {action && <IconButton color={ink} {...action} />}
+        </View>
+      </View>
+      {progress && <FlowProgress {...progress} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  blue: { backgroundColor: colors.action },
+  flow: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  bar: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: space.xs,
+  },
+  flowBar: { minHeight: TARGET },
+  side: { width: TARGET },
+  title: { flex: 1, textAlign: "center" },
+});
+
+export default ScreenHeader;

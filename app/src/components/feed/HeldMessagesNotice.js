@@ -1,0 +1,3 @@
+const HeldMessagesNotice = () => null;
+
+export default HeldMessagesNotice;

@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../../constant/theme";
+import AppText from "../common/AppText";
+import Badge from "../common/Badge";
+import Card from "../common/Card";
+import PatientDetails from "../common/PatientDetails";
+import ResusBadge from "../common/ResusBadge";
+import Row from "../common/Row";
+
+const PatientCard = ({ patient, similarName, onPress }) => {
+  const { hasCritical, dueCount, overdueCount } = patient;
+  const onTimeCount = dueCount - overdueCount;
+  return (
+    <Card tone={hasCritical ? "danger" : undefined} onPress={onPress}>
+      <Row spread>
+        <AppText variant="heading" style={styles.name}>
+          {patient.name}
+        </AppText>
+        <AppText variant="heading" color={colors.action} style={styles.bed}>
+          {patient.bed}
+        </AppText>
+      </Row>
+      <PatientDetails patient={patient} />
+      <Row wrap gap={6}>
+        {hasCritical && <Badge text="Critical" tone="danger" icon="ellipse" />}
+        <ResusBadge status={patient.resusStatus} />
+        {onTimeCount > 0 && (
+          <Badge text={`${onTimeCount} due`} tone="info" icon="medkit" />
+        )}
+        {overdueCount > 0 && (
+          <Badge text={`${overdueCount} overdue`} tone="danger" icon="time" />
+        )}
+        {similarName && (
+          <Badge text="Similar name" tone="warning" icon="people" />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  bed: { maxWidth: "40%", textAlign: "right" },
+});
+
+export default PatientCard;

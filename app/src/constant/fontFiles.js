@@ -1,0 +1,5 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import Ionicons from "@react-native-vector-icons/ionicons/fonts/Ionicons.ttf";
+
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Ionicons };

@@ -1,0 +1,46 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import AlertListener from "../components/alerts/AlertListener";
+import useMe from "../hooks/useMe";
+import { protectScreen } from "../services/screenPrivacy";
+import RoleTabs from "./RoleTabs";
+import { navigationRef } from "./navigationRef";
+import { ROUTES, routesFor } from "./routes";
+import { TAB_ICONS } from "./tabs";
+
+const Stack = createStackNavigator();
+
+// Without the flex, the web build would draw every row of a list.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const protectCurrentScreen = () => {
+  const current = navigationRef.getCurrentRoute()?.name;
+  protectScreen(
+    Boolean(ROUTES.find(({ name }) => name === current)?.patientData),
+  );
+};
+
+const RootStack = () => {
+  const { id, role } = useMe().user;
+  return (
+    <NavigationContainer
+      key={`${id} ${role}`}
+      ref={navigationRef}
+      documentTitle={{ enabled: false }}
+      onReady={protectCurrentScreen}
+      onStateChange={protectCurrentScreen}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {routesFor(role)
+          .filter(({ name }) => !(name in TAB_ICONS))
+          .map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+      </Stack.Navigator>
+      <AlertListener />
+    </NavigationContainer>
+  );
+};
+
+export default RootStack;
