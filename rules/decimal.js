@@ -7,7 +7,10 @@ const MAX_DIGITS = 15;
  * Returns `{value}`, or `{problem}` rather than guess: "1,000" may be one or a thousand.
  */
 export const readDecimal = (typed) => {
-  const text = typed.normalize("NFKC").trim();
+  // Only full-width characters: normalising everything would turn "10²" into 102.
+  const text = typed
+    .replace(/[＋-９]/g, (wide) => wide.normalize("NFKC"))
+    .trim();
   if (MAYBE_THOUSANDS.test(text)) {
     const [whole, fraction] = [text.replace(",", ""), text.replace(",", ".")];
     return {

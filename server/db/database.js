@@ -3,9 +3,9 @@ import { migrate } from "./migrate.js";
 
 /**
  * Opens PostgreSQL at `url`, or else the embedded database in `directory`
- * (in memory without one), and brings its tables up to date.
+ * (in memory without one), and brings its tables up to date unless told `asItIs`.
  */
-export const openDatabase = async ({ url, directory, log }) => {
+export const openDatabase = async ({ url, directory, log, asItIs }) => {
   const engine = url
     ? await (await import("./postgres.js")).openPostgres(url, log)
     : await (await import("./embedded.js")).openEmbedded(directory);
@@ -13,7 +13,7 @@ export const openDatabase = async ({ url, directory, log }) => {
     dialect: new PostgresDialect({ pool: engine.pool }),
   });
   try {
-    await migrate(db);
+    if (!asItIs) await migrate(db);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -15,9 +15,14 @@ const getMigrations = async () =>
     ]),
   );
 
-export const migrate = async (db) => {
+export const knownMigrations = async () => Object.keys(await getMigrations());
+
+/** Runs the migrations up to `last`, or all of them. A lock keeps out other processes. */
+export const migrate = async (db, last) => {
   const migrator = new Migrator({ db, provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (last
+    ? migrator.migrateTo(last)
+    : migrator.migrateToLatest());
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new StartupError(
       "This database was written by a newer release of bedside. Upgrade this program.",

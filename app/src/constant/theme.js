@@ -13,7 +13,7 @@ export const colors = {
   scrim: "rgba(0, 0, 0, 0.55)",
   viewfinder: "#111111",
   viewfinderFrame: "#4CAF50",
-  viewfinderControl: "#2B2B2B",
+  viewfinderControl: "#3A3A3A",
 };
 
 /** Each meaning as ink on a pastel fill, at 4.5:1 or better. */

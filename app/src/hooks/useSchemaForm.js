@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { problemsByField } from "@bedside/rules/forms/fields";
 import useWrite from "./useWrite";
@@ -15,6 +16,14 @@ const useSchemaForm = ({
   onDone,
 }) => {
   const form = useForm({ defaultValues });
+
+  // A mark goes as soon as its field is edited.
+  useEffect(() => {
+    const { unsubscribe } = form.watch(
+      (_, { name }) => name && form.clearErrors(name),
+    );
+    return unsubscribe;
+  }, [form]);
 
   const pointAt = (problems) =>
     Object.entries(problems).forEach(([path, message], index) =>

@@ -24,7 +24,7 @@ const FormField = ({ control, name, type = "text", ...props }) => {
     <Input
       {...preset}
       {...props}
-      {...(Input === TextField && { ref: field.ref })}
+      {...((Input === TextField || Input === type) && { ref: field.ref })}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

@@ -1,7 +1,8 @@
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TARGET, colors, space } from "../../constant/theme";
+import { TARGET, colors, space, tones } from "../../constant/theme";
+import { useSession } from "../../services/session";
 import AppText from "./AppText";
 import FlowProgress from "./FlowProgress";
 import IconButton from "./IconButton";
@@ -9,10 +10,21 @@ import IconButton from "./IconButton";
 /** Blue; or white, with a row of step icons, when given `progress`. */
 const ScreenHeader = ({ title, onBack, action, progress, inFront = true }) => {
   const { top } = useSafeAreaInsets();
+  const demo = useSession((session) => session.signInOptions?.demo);
   const ink = progress ? colors.ink : colors.onAction;
   return (
     <View style={[progress ? styles.flow : styles.blue, { paddingTop: top }]}>
       {inFront && <StatusBar style={progress ? "dark" : "light"} />}
+      {demo && (
+        <AppText
+          variant="badge"
+          tone="warning"
+          maxFontSizeMultiplier={1.2}
+          style={styles.demo}
+        >
+          Demo: every person here is invented
+        </AppText>
+      )}
       <View style={[styles.bar, progress && styles.flowBar]}>
         <View style={styles.side}>
           {onBack && (
@@ -55,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   flowBar: { minHeight: TARGET },
+  demo: { textAlign: "center", backgroundColor: tones.warning.fill },
   side: { width: TARGET },
   title: { flex: 1, textAlign: "center" },
 });

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, radius, space } from "../../constant/theme";
 import { useSession } from "../../services/session";
+import AlertBanner from "../alerts/AlertBanner";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import Row from "./Row";
@@ -31,6 +32,7 @@ const Sheet = ({ title, onClose, footer, children }) => {
         style={[styles.scrim, { paddingTop: top + space.xl }]}
       >
         <View style={[styles.panel, { paddingBottom: bottom + space.l }]}>
+          <AlertBanner />
           <Row style={styles.heading}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
   panel: {
     ...column,
     flexShrink: 1,
+    overflow: "hidden",
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,

@@ -29,6 +29,7 @@ const Scanner = ({
   ignore,
   paused,
   compact,
+  scanOnly,
 }) => {
   const [torch, setTorch] = useState(false);
   const [sheet, setSheet] = useState(null);
@@ -76,7 +77,8 @@ const Scanner = ({
           label: torch ? "Torch off" : "Torch on",
           onPress: () => setTorch(!torch),
         })}
-        {control({ title: "Type a code", onPress: () => setSheet("type") })}
+        {!scanOnly &&
+          control({ title: "Type a code", onPress: () => setSheet("type") })}
         {demo &&
           control({ title: "Demo codes", onPress: () => setSheet("demo") })}
       </View>
