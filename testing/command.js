@@ -40,8 +40,12 @@ export const runCommand = (args, env) =>
   });
 
 /** Starts `bedside ARGS` on a free port, and returns a handle once it is ready. */
-export const spawnServer = async ([command, ...options], env) => {
-  const args = [BEDSIDE, command, "--port", "0", ...options];
+export const spawnServer = async (
+  [command, ...options],
+  env,
+  program = BEDSIDE,
+) => {
+  const args = [program, command, "--port", "0", ...options];
   const child = spawn(process.execPath, args, {
     env: environment(env),
   });

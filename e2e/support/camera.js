@@ -2,30 +2,17 @@ import bwipjs from "bwip-js";
 
 /** Runs in the page: the camera becomes a canvas, on which `holdUp` paints a picture. */
 export const installCamera = () => {
-  const canvas = Object.assign(document.createElement("canvas"), {
-    width: 960,
-    height: 720,
-  });
+  const canvas = document.createElement("canvas");
   const context = canvas.getContext("2d");
   let picture = null;
-  setInterval(() => {
-    context.fillStyle = picture ? "#fff" : "#222";
-    context.fillRect(0, 0, canvas.width, canvas.height);
-    if (!picture) return;
-    const scale = Math.min(
-      1,
-      canvas.width / picture.width,
-      canvas.height / picture.height,
-    );
-    const [width, height] = [picture.width * scale, picture.height * scale];
-    context.drawImage(
-      picture,
-      (canvas.width - width) >> 1,
-      (canvas.height - height) >> 1,
-      width,
-      height,
-    );
-  }, 100);
+  const paint = () => {
+    canvas.width = picture?.width ?? 640;
+    canvas.height = picture?.height ?? 480;
+    if (picture) context.drawImage(picture, 0, 0);
+    else context.fillRect(0, 0, canvas.width, canvas.height);
+  };
+  paint();
+  setInterval(paint, 100);
   if (navigator.mediaDevices) {
     navigator.mediaDevices.getUserMedia = async () => canvas.captureStream(10);
   }
