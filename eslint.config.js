@@ -9,7 +9,17 @@ const forbidImports = (...group) => ({
 });
 
 export default [
-  { ignores: ["**/dist/", "app/android/", "app/ios/", "app/.expo/", "data/"] },
+  {
+    ignores: [
+      "**/dist/",
+      "app/android/",
+      "app/ios/",
+      "app/.expo/",
+      "app/dist-*/",
+      "app/public/pdf/",
+      "data/",
+    ],
+  },
   js.configs.recommended,
   {
     languageOptions: { ecmaVersion: "latest" },
@@ -81,7 +91,12 @@ export default [
     },
   },
   {
-    files: ["app/*.config.js", "app/plugins/**", "app/test/**"],
+    files: [
+      "app/*.config.js",
+      "app/plugins/**",
+      "app/pdfViewer/**",
+      "app/test/**",
+    ],
     rules: { "no-console": "off" },
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

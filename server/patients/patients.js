@@ -65,13 +65,14 @@ export const changePatient = async (
     patient,
     changedFields(before, patient),
   );
-  if (statusChanged && patient.status === "admitted" && !sameStay) {
+  const newStay = statusChanged && patient.status === "admitted" && !sameStay;
+  if (newStay) {
     await cancelOpenOrders(write, patient, "Ordered in an earlier stay");
   }
   for (const unitId of [before.unitId, patient.unitId]) {
     write.changed("patients", unitId);
     write.changed("specimens", unitId);
   }
-  await write.emit("patientChanged", { before, patient });
+  await write.emit("patientChanged", { before, patient, newStay });
   return patient;
 };
