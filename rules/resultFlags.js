@@ -45,9 +45,9 @@ export const valueWithUnit = ({ value, unit }) => `${value} ${unit}`.trim();
 
 export const resultText = (result) => `${result.name} ${valueWithUnit(result)}`;
 
-export const rangeOf = ({ refText, refLow, refHigh }) => {
+export const rangeOf = ({ rangeText, refLow, refHigh }) => {
   if (refLow != null && refHigh != null) return `${refLow} to ${refHigh}`;
-  if (refText) return refText;
+  if (rangeText) return rangeText;
   if (refHigh != null) return `up to ${refHigh}`;
   return refLow != null ? `${refLow} or more` : null;
 };

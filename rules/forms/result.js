@@ -26,7 +26,7 @@ const measurement = z.object({
   critical: flag,
   refLow: optional(decimal()),
   refHigh: optional(decimal()),
-  note,
+  notes: note,
   correctsId: optional(id),
 });
 

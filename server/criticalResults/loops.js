@@ -26,6 +26,11 @@ export const unclosedLoops = (context) =>
 export const unclosedLoopsOf = (context, patient) =>
   unclosedLoops(context).where("patientId", "=", patient.id).execute();
 
+export const resultsChanged = (write, { unitId }) => {
+  write.changed("patients", unitId);
+  write.changed("results", unitId);
+};
+
 /** Stores a loop's new state with what happened to it, as `[event, detail]` pairs. */
 export const saveLoop = async (write, patient, loop, ...happenings) => {
   const events = happenings.filter(Boolean).map(([event, detail]) => ({
@@ -49,10 +54,7 @@ export const saveLoop = async (write, patient, loop, ...happenings) => {
   for (const { event, detail } of events) {
     write.audit(`critical.${event}`, "Result", record, detail);
   }
-  if (events.length === 0) return;
-  for (const topic of ["patients", "results"]) {
-    write.changed(topic, patient.unitId);
-  }
+  if (events.length > 0) resultsChanged(write, patient);
 };
 
 export const escalation = (loop, reason) => [

@@ -3,9 +3,11 @@ import { isUnclosed } from "@bedside/rules/escalation";
 import { Refusal } from "@bedside/rules/refusals";
 import { resultFlag, resultText } from "@bedside/rules/resultFlags";
 import { alertsAbout, raiseAlerts, userIdsOf } from "../alerts/raiseAlerts.js";
+import { changedFields } from "../audit/changedFields.js";
 import {
   findLoop,
   openLoop,
+  resultsChanged,
   saveLoop,
   withdrawLoop,
 } from "../criticalResults/loops.js";
@@ -35,33 +37,16 @@ const requireCurrent = ({ status }) => {
 const alertedIds = async (write, result) =>
   userIdsOf(await alertsAbout(write, [result.id, result.reportId]));
 
-const FINDING = [
-  "name",
-  "value",
-  "unit",
-  "refLow",
-  "refHigh",
-  "flag",
-  "critical",
-];
-
-const repeatsPreliminary = (row, old) =>
-  old.preliminary && FINDING.every((key) => (row[key] ?? null) === old[key]);
-
-/** A final that repeats its preliminary is no news: the same result, and loop, carry on. */
-const confirm = async (write, old, { preliminary, note }) => {
-  const notes = new Set([old.note, note].filter(Boolean));
-  const result = await updateRow(write, "results", old.id, {
-    preliminary,
-    note: [...notes].join("\n") || null,
-  });
-  write.audit("result.confirm", "Result", result, { preliminary });
-  return result;
-};
-
 /** Retires the result that a correction replaces. */
-const supersede = async (write, patient, old) => {
-  const { id } = old;
+const supersede = async (write, patient, id) => {
+  const old = await requirePatientsRow(
+    write,
+    patient,
+    "results",
+    id,
+    "correctsId",
+  );
+  requireCurrent(old);
   await updateRow(write, "results", id, { status: "superseded" });
   write.audit("result.supersede", "Result", old);
   const loop = await findLoop(write, id);
@@ -86,9 +71,8 @@ const toRow = (write, patient, fields, old) => ({
   unit: fields.unit ?? "",
   refLow: fields.refLow,
   refHigh: fields.refHigh,
-  refText: fields.refText,
-  note: fields.note,
-  preliminary: Boolean(fields.preliminary),
+  rangeText: fields.rangeText,
+  notes: fields.notes,
   flag: resultFlag(fields),
   critical: Boolean(fields.critical),
   status: "current",
@@ -135,55 +119,54 @@ const announce = async (write, patient, entries) => {
   });
 };
 
-const insertReport = async (write, patient, entries) => {
-  if (entries.length === 0) return new Map();
-  const reportId = entries[0].row.id;
-  const { rows } = await sql`
-    insert into results
-    select * from jsonb_populate_recordset(null::results, ${json(entries.map(({ row }) => ({ ...row, reportId })))})
-    returning *
-  `.execute(write.db);
-  for (const result of rows) write.audit("result.record", "Result", result);
-  await announce(write, patient, entries);
-  return new Map(rows.map((row) => [row.id, row]));
-};
-
 /**
  * Records one report for a locked patient, discharged or not, and alerts people in the same
- * write. Each result has the API's fields, and may have `resultedAt`, `refText`, `preliminary`
+ * write. Each result has the API's fields, and may have `resultedAt`, `rangeText`, `notes`
  * and the laboratory's `flag`. Returns the stored results in the order given.
  */
 export const recordResults = async (write, patient, results) => {
+  if (results.length === 0) return [];
   for (const orderId of new Set(results.map((fields) => fields.orderId))) {
     if (orderId) {
       await requirePatientsRow(write, patient, "orders", orderId, "orderId");
     }
   }
   const entries = [];
-  const stored = [];
   for (const fields of results) {
-    const old =
-      fields.correctsId &&
-      (await requirePatientsRow(
-        write,
-        patient,
-        "results",
-        fields.correctsId,
-        "correctsId",
-      ));
-    if (old) requireCurrent(old);
-    const row = toRow(write, patient, fields, old);
-    if (old && repeatsPreliminary(row, old)) {
-      stored.push(await confirm(write, old, row));
-    } else {
-      entries.push({ row, old: old && (await supersede(write, patient, old)) });
-      stored.push(row);
-    }
+    const old = fields.correctsId
+      ? await supersede(write, patient, fields.correctsId)
+      : null;
+    entries.push({ row: toRow(write, patient, fields, old), old });
   }
-  const inserted = await insertReport(write, patient, entries);
-  write.changed("patients", patient.unitId);
-  write.changed("results", patient.unitId);
-  return stored.map((row) => inserted.get(row.id) ?? row);
+  const reportId = entries[0].row.id;
+  const report = entries.map(({ row }) => ({ ...row, reportId }));
+  const { rows } = await sql`
+    insert into results
+    select * from jsonb_populate_recordset(null::results, ${json(report)})
+    returning *
+  `.execute(write.db);
+  for (const result of rows) write.audit("result.record", "Result", result);
+  await announce(write, patient, entries);
+  resultsChanged(write, patient);
+  return rows;
+};
+
+/** Updates the notes or range of a value that stands, as when a final repeats a preliminary. */
+export const restateResult = async (write, patient, { id }, changes) => {
+  const before = await requirePatientsRow(write, patient, "results", id, "id");
+  requireCurrent(before);
+  const result = await updateRow(write, "results", id, {
+    ...changes,
+    flag: resultFlag({ ...before, ...changes }),
+  });
+  write.audit(
+    "result.restate",
+    "Result",
+    result,
+    changedFields(before, result),
+  );
+  resultsChanged(write, patient);
+  return result;
 };
 
 /** Strikes a result through, stops its escalation, and tells everyone who was alerted. */
@@ -209,7 +192,6 @@ export const withdrawResult = async (write, patient, { id }, reason) => {
     text: `Withdrawn: ${resultText(result)}. Do not act on it.`,
     urgent: Boolean(loop),
   });
-  write.changed("patients", patient.unitId);
-  write.changed("results", patient.unitId);
+  resultsChanged(write, patient);
   return result;
 };

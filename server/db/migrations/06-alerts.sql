@@ -10,9 +10,8 @@ create table results (
   unit text not null,
   "refLow" numeric,
   "refHigh" numeric,
-  "refText" text,
-  note text,
-  preliminary boolean not null default false,
+  "rangeText" text,
+  notes text,
   flag text check (flag in ('low', 'high', 'abnormal')),
   critical boolean not null,
   status text not null default 'current' check (status in ('current', 'superseded', 'withdrawn')),
@@ -26,7 +25,7 @@ create table results (
 create index on results ("patientId", "resultedAt");
 create index on results ("orgId", id);
 create trigger keep_values before delete or truncate or update of
-  "patientId", name, value, unit, "refLow", "refHigh", flag, critical, "resultedAt" on results
+  "patientId", name, value, unit, critical, "resultedAt" on results
   for each statement execute function refuse_change();
 
 -- The loop that follows a critical result until someone closes it. See rules/escalation.js.
