@@ -1,0 +1,61 @@
+import { CHECKS } from "@bedside/rules/refusals";
+import { keyWords } from "../../utils/valueText";
+
+// Actions that "<past tense of the verb> a <subject>" would not say well.
+const PHRASES = {
+  "alert.mark": "marked an alert as read or unread",
+  "alert.test": "sent a test alert",
+  "alerts.quiet": "changed their notification settings",
+  "bedside.arrive": "scanned a wristband",
+  "documentation.open": "opened the documentation",
+  "escalation.change": "changed the escalation times",
+  "images.open": "opened the images",
+  "organisation.change": "changed the organisation",
+  "organisation.create": "created the organisation",
+  "push.register": "turned on alerts on a device",
+  "push.unregister": "turned off alerts on a device",
+  "session.end": "signed out",
+  "session.start": "signed in",
+  "specimens.open": "opened the specimens",
+};
+
+const SUBJECTS = {
+  critical: "critical result",
+  feed: "feed message",
+  list: "patient list",
+  vital: "vital sign",
+};
+
+const IRREGULAR = {
+  admit: "admitted",
+  apply: "applied",
+  cancel: "cancelled",
+  fulfil: "completed",
+  give: "gave",
+  hold: "held",
+  overtake: "set aside",
+  own: "took",
+  withdraw: "withdrew",
+};
+
+const pastTense = (verb) => IRREGULAR[verb] ?? verb.replace(/e?(ed)?$/, "ed");
+
+const withArticle = (noun) => `${/^[aeio]/.test(noun) ? "an" : "a"} ${noun}`;
+
+const patientMove = ({ status, unitId }) => {
+  if (status) return status.to === "discharged" ? "discharged" : "readmitted";
+  return unitId ? "transferred" : "changed";
+};
+
+/** What an audit row's author did, such as "acknowledged an order". */
+export const deedText = ({ action, detail }) => {
+  if (action === "refused") {
+    return `was stopped: ${CHECKS[detail?.check]?.[1] ?? detail?.check}`;
+  }
+  if (action === "patient.change")
+    return `${patientMove(detail ?? {})} a patient`;
+  if (PHRASES[action]) return PHRASES[action];
+  const [subject, verb = "record"] = action.split(".");
+  const noun = SUBJECTS[subject] ?? keyWords(subject);
+  return `${pastTense(verb)} ${withArticle(noun)}`;
+};
