@@ -110,7 +110,7 @@ const requireNoRecords = async (db) => {
 };
 
 /** Tables refer to each other in circles, so the keys come off while rows go in. */
-const withoutForeignKeys = async (db, work) => {
+export const withoutForeignKeys = async (db, work) => {
   const keys = await rowsOf(
     db,
     sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,

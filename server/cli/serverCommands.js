@@ -28,6 +28,7 @@ const serve = (options) => {
       mode: "serve",
       localSecret,
       trustProxy: process.env.BEDSIDE_TRUST_PROXY,
+      metricsToken: process.env.BEDSIDE_METRICS_TOKEN,
     },
     (address) =>
       `Bedside is ready. Open ${address}${singleSignOn ? "" : fragment}`,

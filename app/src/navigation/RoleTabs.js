@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Platform } from "react-native";
 import useMe from "../hooks/useMe";
 import TabBar from "./TabBar";
 import { routesFor } from "./routes";
@@ -16,7 +17,12 @@ const RoleTabs = () => {
     <Tabs.Navigator
       initialRouteName={tabs.find(({ name }) => name === firstTab(role))?.name}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        // In a browser, a tab in the background would still take the keyboard's focus.
+        sceneStyle: Platform.OS === "web" &&
+          !navigation.isFocused() && { display: "none" },
+      })}
     >
       {tabs.map(({ name, component, useBadge }) => (
         <Tabs.Screen
