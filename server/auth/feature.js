@@ -1,22 +1,60 @@
 import { z } from "zod";
-import { isAnyOf, ownRows } from "../db/rows.js";
-import { ALL_STAFF, PUBLIC } from "../http/roles.js";
-import { callerScope } from "../http/scopes.js";
+import { text } from "@bedside/rules/forms/fields";
+import { isAnyOf, ownRows, requireRow } from "../db/rows.js";
+import { ADMIN, ALL_STAFF, PUBLIC } from "../http/roles.js";
+import { callerScope, organisationScope } from "../http/scopes.js";
 import { presentOrganisation } from "../organisation/organisations.js";
 import { presentUser, userShape } from "../users/users.js";
+import { callbackPage } from "./callbackPage.js";
+import { coverRoutes, endCover, endExpiredCovers } from "./cover.js";
+import { forgetOldFailures } from "./failedSignIns.js";
 import { identify, identityProof } from "./identify.js";
-import { endSession, startSession } from "./sessions.js";
+import { addInitCommand } from "./init.js";
+import { endSessions, forgetOldSessions, startSession } from "./sessions.js";
+import { beginAttempt, forgetOldAttempts } from "./singleSignOn.js";
+
+const SIGN_IN_LIMIT = { rateLimit: { max: 3000 } };
+
+const demoUsers = (db) =>
+  db
+    .selectFrom("users")
+    .select(["authSubject", "displayName", "role"])
+    .where("active", "=", true)
+    .orderBy("role")
+    .orderBy("id")
+    .limit(12)
+    .execute();
 
 const signInOptions = {
   method: "GET",
   url: "/auth/options",
-  summary: "How this server signs people in",
+  summary: "How this server signs people in. The demo lists its invented staff",
   roles: PUBLIC,
   scope: callerScope,
-  handler: ({ service }) => ({
-    method: "local",
-    demo: service.settings.mode === "demo",
+  handler: async ({ service, db }) => {
+    const { oidc, mode } = service.settings;
+    return {
+      method: oidc ? "sso" : "local",
+      needsSecret: !oidc && mode === "serve",
+      demo: mode === "demo",
+      users: mode === "demo" ? await demoUsers(db) : [],
+    };
+  },
+};
+
+const startAttempt = {
+  method: "POST",
+  url: "/auth/attempts",
+  summary:
+    "Begin a single sign-on. Open `url` in a browser, then send its result with `verifier` to /auth/sso",
+  roles: PUBLIC,
+  scope: callerScope,
+  config: SIGN_IN_LIMIT,
+  body: z.object({
+    redirectUri: text(500).refine(URL.canParse, "Must be a URL."),
   }),
+  answer: z.object({ url: z.string(), verifier: z.string() }),
+  handler: (context) => beginAttempt(context, context.body.redirectUri),
 };
 
 const signIn = {
@@ -42,7 +80,21 @@ const signOut = {
   summary: "End this session",
   roles: ALL_STAFF,
   scope: callerScope,
-  handler: (write) => endSession(write, write.session),
+  handler: async (write) => ({
+    ended: await endSessions(write, write.user, write.session.id),
+  }),
+};
+
+const signOutEverywhere = {
+  method: "POST",
+  url: "/users/:id/sign-out",
+  summary: "End all of a user's sessions, as when a phone is lost",
+  roles: ADMIN,
+  scope: organisationScope,
+  handler: async (write) => {
+    const user = await requireRow(write, "users", write.params.id);
+    return { ended: await endSessions(write, user) };
+  },
 };
 
 const readSelf = {
@@ -65,4 +117,31 @@ const readSelf = {
   }),
 };
 
-export default { routes: [signInOptions, signIn, signOut, readSelf] };
+const userChanged = async (write, { user }) => {
+  // Otherwise reactivating the account would revive its tokens.
+  if (!user.active) await endSessions(write, user);
+  if (user.coverUnitId && (user.role !== "clinician" || !user.active)) {
+    await endCover(write, user);
+  }
+};
+
+export default {
+  routes: [
+    signInOptions,
+    startAttempt,
+    callbackPage,
+    signIn,
+    signOut,
+    signOutEverywhere,
+    readSelf,
+    ...coverRoutes,
+  ],
+  timers: [
+    endExpiredCovers,
+    forgetOldAttempts,
+    forgetOldFailures,
+    forgetOldSessions,
+  ],
+  reactions: { userChanged },
+  addCommands: addInitCommand,
+};

@@ -3,6 +3,13 @@ import { BlockList, isIP } from "node:net";
 import { Refusal } from "@bedside/rules/refusals";
 import { hashToken } from "./sessions.js";
 
+export const LOCAL_SUBJECTS = [
+  "admin",
+  "clinician",
+  "cosigner",
+  "phlebotomist",
+];
+
 const FORWARDING_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip)$/;
 
 const loopback = new BlockList();
@@ -27,8 +34,16 @@ const sameSecret = (given, secret) =>
     ...[given, secret].map((text) => Buffer.from(hashToken(text))),
   );
 
+export const hasUsedSingleSignOn = async (db) =>
+  Boolean(await db.selectFrom("singleSignOn").selectAll().executeTakeFirst());
+
 /** The subject of a local stand-in sign-in, which proves nothing but where the caller sits. */
-export const localSubject = ({ mode, localSecret }, request, proof) => {
+export const localSubject = async ({ service, db, request }, proof) => {
+  const { mode, localSecret } = service.settings;
+  // Asked each time, because another process may have turned it on.
+  if (await hasUsedSingleSignOn(db)) {
+    throw new Refusal("access", "Use your organisation's single sign-on.");
+  }
   if (mode !== "demo" && !isLocalCaller(request)) {
     throw new Refusal(
       "access",

@@ -1,11 +1,14 @@
 import { createHash, randomBytes } from "node:crypto";
 import { sql } from "kysely";
 import { Refusal } from "@bedside/rules/refusals";
-import { MINUTE, SECOND, later } from "@bedside/rules/time";
+import { IDLE_HEADER, IDLE_LIMIT } from "@bedside/rules/signIn";
+import { DAY, HOUR, SECOND, later } from "@bedside/rules/time";
 import { insertRow } from "../db/rows.js";
+import { periodicTimer } from "../service/timers.js";
 import { workingUnitIds } from "../users/staff.js";
 
-const IDLE_LIMIT = 15 * MINUTE;
+// An idle session opens nothing, but its phone still gets pushes until the session is ended.
+const KEPT_IDLE_FOR = 30 * DAY;
 // Saves a write on most requests, at the price of locking this much early.
 const ACTIVITY_GRAIN = 10 * SECOND;
 
@@ -24,10 +27,32 @@ export const startSession = async (write, user) => {
   return token;
 };
 
-export const endSession = async (write, session) => {
-  await write.db.deleteFrom("sessions").where("id", "=", session.id).execute();
-  write.audit("session.end", "Session", session);
-  await write.emit("signedOut", { user: write.user, session });
+/** Ends one of a user's sessions, or all of them. Returns how many there were. */
+export const endSessions = async (write, user, sessionId) => {
+  const ended = await write.db
+    .deleteFrom("sessions")
+    .where("userId", "=", user.id)
+    .$if(Boolean(sessionId), (query) => query.where("id", "=", sessionId))
+    .returning("id")
+    .execute();
+  for (const session of ended) {
+    write.audit("session.end", "Session", session, { userId: user.id });
+    await write.emit("signedOut", { user, session });
+  }
+  return ended.length;
+};
+
+export const forgetOldSessions = periodicTimer(HOUR, ({ db }, now) =>
+  db
+    .deleteFrom("sessions")
+    .where("lastActiveAt", "<", later(now, -KEPT_IDLE_FOR))
+    .execute(),
+);
+
+/** The app also calls while nobody touches it, and says so. Any other client's call is activity. */
+const lastTouch = ({ headers }, now) => {
+  const idle = Math.max(0, Number(headers[IDLE_HEADER]) || 0) * SECOND;
+  return later(now, -Math.min(idle, IDLE_LIMIT));
 };
 
 /** The caller behind a bearer token, read afresh so that a change of role applies at once. */
@@ -47,10 +72,11 @@ export const authenticate = async ({ db, clock }, request) => {
   if (rows.length === 0) throw new Refusal("session");
 
   const { user, organisation, ...session } = rows[0];
-  if (now - session.lastActiveAt > ACTIVITY_GRAIN) {
+  const touchedAt = lastTouch(request, now);
+  if (touchedAt - session.lastActiveAt > ACTIVITY_GRAIN) {
     await db
       .updateTable("sessions")
-      .set({ lastActiveAt: now })
+      .set({ lastActiveAt: touchedAt })
       .where("id", "=", session.id)
       .execute();
   }
