@@ -59,3 +59,9 @@ export const readEntryValues = (fields, typed) => {
     ),
   };
 };
+
+/** Only the answers that these fields ask for, for a form whose template has changed. */
+export const answersFor = (fields, values) =>
+  Object.fromEntries(
+    fields.map((field) => [field.key, answerTo(field, values)]),
+  );

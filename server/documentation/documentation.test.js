@@ -192,6 +192,14 @@ describe("entries", () => {
     }
   });
 
+  test("a new stay does not inherit the last one's interventions", async () => {
+    const patient = await started();
+    await admin.patch(`/patients/${patient.id}`, { status: "discharged" });
+    await server.advance({ hours: 7 });
+    await admin.patch(`/patients/${patient.id}`, { status: "admitted" });
+    assert.equal(await checkOf(entry(patient)), "not-active");
+  });
+
   test("an entry is never from the future, and a late draft takes its place in time", async () => {
     const patient = await started();
     const at = async (minutes) =>

@@ -9,6 +9,7 @@ import Row from "../common/Row";
 
 const PatientCard = ({ patient, similarName, onPress }) => {
   const { hasCritical, dueCount, overdueCount } = patient;
+  const discharged = patient.status === "discharged";
   const onTimeCount = dueCount - overdueCount;
   return (
     <Card tone={hasCritical ? "danger" : undefined} onPress={onPress}>
@@ -22,12 +23,13 @@ const PatientCard = ({ patient, similarName, onPress }) => {
       </Row>
       <PatientDetails patient={patient} />
       <Row wrap gap={6}>
+        {discharged && <Badge text="Discharged" tone="danger" icon="exit" />}
         {hasCritical && <Badge text="Critical" tone="danger" icon="ellipse" />}
         <ResusBadge status={patient.resusStatus} />
-        {onTimeCount > 0 && (
+        {!discharged && onTimeCount > 0 && (
           <Badge text={`${onTimeCount} due`} tone="info" icon="medkit" />
         )}
-        {overdueCount > 0 && (
+        {!discharged && overdueCount > 0 && (
           <Badge text={`${overdueCount} overdue`} tone="danger" icon="time" />
         )}
         {similarName && (

@@ -1,31 +1,23 @@
-import { useMemo, useState } from "react";
-import { similarNameIds } from "@bedside/rules/names";
+import { useState } from "react";
+import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import FilterTabs from "../../components/common/FilterTabs";
 import ItemList from "../../components/common/ItemList";
 import Screen from "../../components/common/Screen";
+import ListNameSheet from "../../components/patients/ListNameSheet";
 import PatientCard from "../../components/patients/PatientCard";
+import useCurrentList from "../../hooks/useCurrentList";
 import useMe from "../../hooks/useMe";
-import useRead from "../../hooks/useRead";
-import { patientListQuery } from "../../services/patientService";
+import { createList } from "../../services/customListService";
+
+const NEW_LIST = { value: "new", label: "+ New list" };
 
 const PatientListScreen = ({ navigation }) => {
-  const { user, units } = useMe();
-  const isClinician = user.role === "clinician";
-  const lists = [
-    ...(isClinician || units.length === 0
-      ? [{ value: null, label: "My patients" }]
-      : []),
-    ...units.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  const [chosen, setChosen] = useState(null);
-  const unitId = (lists.find(({ value }) => value === chosen) ?? lists[0])
-    .value;
-  const query = useRead(patientListQuery(unitId));
-  const similar = useMemo(
-    () => similarNameIds(query.data?.items ?? []),
-    [query.data],
-  );
+  const { user } = useMe();
+  const { tabs, customList, query, similarNames } = useCurrentList();
+  const [naming, setNaming] = useState(false);
+  const editList = ({ id }) =>
+    navigation.navigate("CustomList", { listId: id });
 
   const scanAction = {
     icon: "barcode-outline",
@@ -36,10 +28,41 @@ const PatientListScreen = ({ navigation }) => {
   return (
     <Screen
       title="Patients"
-      action={isClinician ? scanAction : undefined}
-      top={<FilterTabs options={lists} value={unitId} onChange={setChosen} />}
+      action={user.role === "clinician" ? scanAction : undefined}
+      top={
+        <>
+          <FilterTabs
+            value={tabs.value}
+            options={[...tabs.options, NEW_LIST]}
+            onChange={(value) =>
+              value === NEW_LIST.value ? setNaming(true) : tabs.onChange(value)
+            }
+          />
+          {naming && (
+            <ListNameSheet
+              title="New list"
+              send={createList}
+              onClose={() => setNaming(false)}
+              onDone={(list) => {
+                setNaming(false);
+                tabs.onChange(list.id);
+                editList(list);
+              }}
+            />
+          )}
+        </>
+      }
       query={query}
       scroll={false}
+      footer={
+        customList && (
+          <Button
+            title="Add or remove patients"
+            variant="outline"
+            onPress={() => editList(customList)}
+          />
+        )
+      }
     >
       {({ items }) => (
         <ItemList
@@ -53,7 +76,7 @@ const PatientListScreen = ({ navigation }) => {
           renderItem={(patient) => (
             <PatientCard
               patient={patient}
-              similarName={similar.has(patient.id)}
+              similarName={similarNames.has(patient.id)}
               onPress={() =>
                 navigation.navigate("PatientSummary", { patientId: patient.id })
               }

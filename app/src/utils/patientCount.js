@@ -1,0 +1,2 @@
+export const patientCount = ({ length: count }) =>
+  `${count} ${count === 1 ? "patient" : "patients"}`;
