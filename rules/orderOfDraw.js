@@ -13,8 +13,10 @@ export const isOverdue = ({ dueAt, priority }, now) =>
 export const isEarly = ({ dueAt, priority }, now) =>
   priority === "timed" && ms(now) < ms(dueAt) - EARLY_ALLOWANCE;
 
-export const compareDraws = (a, b) =>
-  a.type.drawOrder - b.type.drawOrder || ms(a.dueAt) - ms(b.dueAt);
+const compareDueTimes = (a, b) => ms(a.dueAt) - ms(b.dueAt);
+
+const compareDraws = (a, b) =>
+  a.type.drawOrder - b.type.drawOrder || compareDueTimes(a, b);
 
 /** One tube from the tests on its label. A cancelled test counts only if all of them are. */
 export const asTube = (specimens, tubeOf) => {
@@ -52,16 +54,32 @@ const isEarlyTube = (tube, now) =>
  * The due time up to which pending tubes share one needle, so that tomorrow's tubes are
  * not drawn along with today's.
  */
-export const drawHorizon = (pending, now) => {
-  const dueTimes = pending
-    .filter((tube) => !isEarlyTube(tube, now))
-    .map(({ dueAt }) => ms(dueAt));
-  const start = dueTimes.length > 0 ? Math.min(...dueTimes) : 0;
-  return Math.max(ms(now), start) + SAME_DRAW_WITHIN;
-};
+const drawHorizon = (tubes, now) =>
+  Math.max(ms(now), Math.min(...tubes.map(({ dueAt }) => ms(dueAt)))) +
+  SAME_DRAW_WITHIN;
 
-export const belongsToDraw = (tube, horizon, now) =>
-  ms(tube.dueAt) <= horizon && !isEarlyTube(tube, now);
+/**
+ * One visit's work, begun at `since`: the tubes of this `draw` in order, with those already
+ * recorded; the `waiting` ones among them; and the pending tubes that are for `later`.
+ */
+export const planDraw = (tubes, since, now) => {
+  const isPending = ({ status }) => status === "pending";
+  const visit = tubes.filter(
+    (tube) => isPending(tube) || ms(tube.recordedAt) >= ms(since),
+  );
+  const horizon = drawHorizon(visit, now);
+  const isLater = (tube) =>
+    isPending(tube) && (ms(tube.dueAt) > horizon || isEarlyTube(tube, now));
+  const due = visit.filter((tube) => !isLater(tube));
+  // Someone who comes for nothing but an early tube means to draw it, past its caution.
+  const draw =
+    due.length > 0 ? due : [...visit].sort(compareDueTimes).slice(0, 1);
+  return {
+    draw,
+    waiting: draw.filter(isPending),
+    later: visit.filter((tube) => !draw.includes(tube)),
+  };
+};
 
 /** A word for someone about to draw `chosen` while other tubes wait. Null if the order holds. */
 export const orderOfDrawAdvice = (chosen, waiting) => {

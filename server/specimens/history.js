@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { COLLECTION_CHECKS } from "@bedside/rules/collectionChecks";
 import { ALL_STAFF } from "../http/roles.js";
 import { patientInPath } from "../http/scopes.js";
+import { readCatalogue } from "../tubes/tubes.js";
 import { factColumns, nameOf } from "./tubeFacts.js";
 
 const FINISHED_SHOWN = 300;
@@ -35,7 +36,8 @@ export const readPatientSpecimens = {
   roles: ALL_STAFF,
   scope: patientInPath,
   auditRead: "specimens.open",
-  handler: async ({ db, patient }) => {
+  handler: async (context) => {
+    const { db, patient } = context;
     const { rows } = await sql`
       select ${factColumns},
         ${nameOf("s.createdBy")} as "createdByName",
@@ -56,6 +58,10 @@ export const readPatientSpecimens = {
           order by id desc limit ${FINISHED_SHOWN}))
       order by s.id
     `.execute(db);
-    return { patient: bannerOf(patient), specimens: rows };
+    return {
+      patient: bannerOf(patient),
+      specimens: rows,
+      catalogue: await readCatalogue(context),
+    };
   },
 };

@@ -6,6 +6,7 @@ import { pageOf, pageQuery, readPage, wholeList } from "../db/paging.js";
 import { isAnyOf, ownRows } from "../db/rows.js";
 import { ALL_STAFF } from "../http/roles.js";
 import { unitsScope } from "../http/scopes.js";
+import { readCatalogue } from "../tubes/tubes.js";
 import { SPECIMEN_STATUSES, specimenShape } from "./specimenShape.js";
 
 /** True for a `patients` row within `unitsScope`. */
@@ -73,11 +74,10 @@ const readWorklist = {
       from patients where status = 'admitted' and ${onUnits(context)}
     `.execute(context.db);
     const namesakes = similarNameIds(rows);
-    return wholeList(
-      rows
-        .filter(({ specimens }) => specimens)
-        .map((row) => ({ ...row, similarName: namesakes.has(row.id) })),
-    );
+    const patients = rows
+      .filter(({ specimens }) => specimens)
+      .map((row) => ({ ...row, similarName: namesakes.has(row.id) }));
+    return { ...wholeList(patients), catalogue: await readCatalogue(context) };
   },
 };
 

@@ -50,7 +50,7 @@ export default {
       searchIn: ["name", "additive"],
       create: createTube,
       change: changeTube,
-      omit: ["list", "search"],
+      omit: ["list"],
     }),
   ],
   reactions: { organisationCreated: stockUsualTubes },

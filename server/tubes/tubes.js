@@ -45,7 +45,7 @@ export const createTube = async (write, fields) => {
   await requireSound(write, fields);
   const tube = await insertRow(write, "tubes", fields);
   write.audit("tube.create", "Tube", tube);
-  write.changed("tubes");
+  write.changed("specimens");
   return tube;
 };
 
@@ -61,6 +61,6 @@ export const changeTube = async (write, before, changes) => {
     aliases,
   });
   write.audit("tube.change", "Tube", tube, changedFields(before, tube));
-  write.changed("tubes");
+  write.changed("specimens");
   return tube;
 };

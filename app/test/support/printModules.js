@@ -1,1 +1,1 @@
-// Stand-ins for the native modules behind print.
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
