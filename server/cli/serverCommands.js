@@ -9,6 +9,8 @@ const addressOf = (host, port) => {
 
 const run = async (settings, describe) => {
   const server = await startServer(settings);
+  const { feed } = server.service;
+  if (feed?.port) console.log(`The HL7 feed is on port ${feed.port}.`);
   console.log(describe(addressOf(settings.host, server.port)));
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.once(signal, () => server.stop().then(() => process.exit(0)));

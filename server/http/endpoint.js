@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { id, problemsByField } from "@bedside/rules/forms/fields";
 import { Refusal } from "@bedside/rules/refusals";
+import { AHEAD_HEADER } from "@bedside/rules/signIn";
 import { requireRole } from "../auth/access.js";
 import { authenticate } from "../auth/sessions.js";
 import { unknownId } from "../db/rows.js";
@@ -34,7 +35,17 @@ const handleRead = async (service, route, context) => {
   await route.scope.enter?.(context);
   const answer = await route.handler(context);
   if (route.auditRead) {
-    const row = auditRow(context, route.auditRead, "Patient", context.patient);
+    // Tells the app filling its cache from a person opening a chart.
+    const detail = context.request.headers[AHEAD_HEADER] && {
+      fetchedAhead: true,
+    };
+    const row = auditRow(
+      context,
+      route.auditRead,
+      "Patient",
+      context.patient,
+      detail,
+    );
     await storeTrail(service.db, { audits: [row] });
   }
   return answer;

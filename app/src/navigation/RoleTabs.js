@@ -7,6 +7,13 @@ import { TAB_ICONS, firstTab } from "./tabs";
 
 const Tabs = createBottomTabNavigator();
 
+const screenOptions = ({ navigation, route }) => {
+  const { routes, index } = navigation.getState();
+  // In a browser, a tab in the background would still take the keyboard's focus.
+  const hidden = Platform.OS === "web" && routes[index].key !== route.key;
+  return { headerShown: false, sceneStyle: hidden && { display: "none" } };
+};
+
 const RoleTabs = () => {
   const { role } = useMe().user;
   const routes = routesFor(role);
@@ -17,12 +24,7 @@ const RoleTabs = () => {
     <Tabs.Navigator
       initialRouteName={tabs.find(({ name }) => name === firstTab(role))?.name}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        // In a browser, a tab in the background would still take the keyboard's focus.
-        sceneStyle: Platform.OS === "web" &&
-          !navigation.isFocused() && { display: "none" },
-      })}
+      screenOptions={screenOptions}
     >
       {tabs.map(({ name, component, useBadge }) => (
         <Tabs.Screen

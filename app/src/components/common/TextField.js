@@ -3,6 +3,7 @@ import {
   TARGET,
   colors,
   inputBox,
+  radius,
   space,
   textStyles,
 } from "../../constant/theme";
@@ -32,7 +33,7 @@ const TextField = ({
         onChange={onChange}
       />
     )}
-    <View style={[inputBox, error && styles.invalid]}>
+    <View style={[inputBox, styles.box, error && styles.invalid]}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -45,7 +46,11 @@ const TextField = ({
         style={[styles.input, props.multiline && styles.multiline]}
         {...props}
       />
-      {suffix ? <AppText variant="secondary">{suffix}</AppText> : null}
+      {suffix ? (
+        <AppText variant="secondary" style={styles.suffix}>
+          {suffix}
+        </AppText>
+      ) : null}
     </View>
   </Field>
 );
@@ -57,8 +62,12 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TARGET - 2,
+    paddingHorizontal: space.m,
     paddingVertical: space.s,
+    borderRadius: radius.control,
   },
+  box: { paddingHorizontal: 0 },
+  suffix: { paddingHorizontal: space.m },
   multiline: { minHeight: 2 * TARGET, textAlignVertical: "top" },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
 });
