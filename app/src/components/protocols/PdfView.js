@@ -1,11 +1,13 @@
-import { useRef } from "react";
+import { useReducer, useRef } from "react";
 import { WebView } from "react-native-webview";
 
 /** pdf.js in a page that can reach no network. Its 2 MB are read only when a PDF is opened. */
 const PdfView = ({ base64 }) => {
   const view = useRef(null);
+  const [life, restart] = useReducer((count) => count + 1, 0);
   return (
     <WebView
+      key={life}
       ref={view}
       testID="pdf"
       source={require("../../../pdfViewer/dist/page.json")}
@@ -16,7 +18,8 @@ const PdfView = ({ base64 }) => {
       onLoad={() =>
         view.current.injectJavaScript(`showPdf("${base64}"); true;`)
       }
-      onContentProcessDidTerminate={() => view.current.reload()}
+      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={restart}
     />
   );
 };
