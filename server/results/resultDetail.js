@@ -15,7 +15,7 @@ export const resultRows = (context) =>
     .leftJoin("criticalResults as loop", "loop.id", "results.id")
     .leftJoinLateral(
       sql`(
-        select "collectedAt", "drawNotes" from "specimenOrders"
+        select "collectedAt", "drawNotes", "acceptCautions" from "specimenOrders"
         where "orderId" = results."orderId" and status = 'collected'
           and "collectedAt" <= results."enteredAt"
         order by "collectedAt" desc limit 1
@@ -23,7 +23,11 @@ export const resultRows = (context) =>
       (join) => join.onTrue(),
     )
     .selectAll("results")
-    .select(["draw.collectedAt", "draw.drawNotes"])
+    .select([
+      "draw.collectedAt",
+      "draw.drawNotes",
+      "draw.acceptCautions as drawCautions",
+    ])
     .select(["loop.status as loopStatus", "loop.ownerId", "loop.level"]);
 
 const isUnclosed = sql`loop.status in ('open', 'owned')`;
