@@ -26,6 +26,7 @@ export const asTube = (specimens, tubeOf) => {
   return {
     ...first,
     tests,
+    everyTest: specimens,
     test: tests.map(({ test }) => test).join(", "),
     type: tubeOf(first.tubeType),
     volumeMl: Math.max(...tests.map(({ volumeMl }) => volumeMl)),

@@ -1,3 +1,4 @@
+import { fromBase64 } from "../utils/base64";
 import { saveFile } from "./saveFile";
 
 /** A browser gets the PDF as a download, which keeps its page size for the label printer. */
@@ -5,5 +6,5 @@ export const printPdf = (base64, name) =>
   saveFile({
     name: `${name}.pdf`,
     mimeType: "application/pdf",
-    content: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)),
+    content: fromBase64(base64),
   });

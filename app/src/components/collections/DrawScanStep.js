@@ -1,0 +1,92 @@
+import { orderOfDrawAdvice } from "@bedside/rules/orderOfDraw";
+import { openScreen } from "../../navigation/navigationRef";
+import { CONNECTION_NEEDED, useConnection } from "../../services/connection";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Notice from "../common/Notice";
+import Screen from "../common/Screen";
+import Section from "../common/Section";
+import Scanner from "../scanner/Scanner";
+import TubeSummary from "./TubeSummary";
+
+const titleOf = ({ wristband, plan, tube }) => {
+  if (!wristband) return "Scan wristband";
+  const position = plan.draw.indexOf(tube) + 1;
+  return position
+    ? `Scan tube ${position} of ${plan.draw.length}`
+    : "Scan tube";
+};
+
+/** The wristband, and then each label. One scanner serves both, so it knows what it has just seen. */
+const DrawScanStep = ({ draw, frame, sheets }) => {
+  const { patient, plan, tube, wristband } = draw;
+  const online = useConnection((connection) => connection.online);
+  const advice = orderOfDrawAdvice(tube, plan.waiting);
+  const toDraw = plan.waiting.includes(tube) ? plan.waiting : [tube];
+
+  const card = (one, props) => (
+    <Card
+      key={one.id}
+      selected={one === tube}
+      onPress={one.status === "pending" ? () => draw.choose(one) : undefined}
+    >
+      <TubeSummary tube={one} note={one === tube && "Next"} {...props} />
+    </Card>
+  );
+  const scanner = (
+    <Scanner
+      compact
+      subject={wristband ? "label" : "wristband"}
+      prompt={
+        wristband ? `Scan the ${tube.type.name} label` : "Scan the wristband"
+      }
+      paused={Boolean(sheets.open)}
+      onScan={draw.scan}
+    />
+  );
+
+  return (
+    <Screen
+      {...frame}
+      title={titleOf(draw)}
+      action={{
+        icon: "print-outline",
+        label: "Labels and history",
+        onPress: () => openScreen("Specimens", { patientId: patient.id }),
+      }}
+      top={
+        online ? (
+          scanner
+        ) : (
+          <Notice
+            strip
+            tone="danger"
+            icon="cloud-offline"
+            text={CONNECTION_NEEDED}
+          />
+        )
+      }
+      footer={
+        <Button
+          title="Not collected"
+          variant="outline"
+          disabled={!online}
+          onPress={() => sheets.notCollected(toDraw)}
+        />
+      }
+    >
+      {draw.left && (
+        <Notice text="The wristband scan has expired. Scan it again." />
+      )}
+      {advice && <Notice tone="warning" text={advice} />}
+      {plan.draw.map((one, index) => card(one, { position: index + 1 }))}
+      {plan.later.length > 0 && (
+        <Section title="Due later">
+          {plan.later.map((one) => card(one, { showDue: true }))}
+        </Section>
+      )}
+    </Screen>
+  );
+};
+
+export default DrawScanStep;
