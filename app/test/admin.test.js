@@ -109,6 +109,10 @@ test("leaving asks before typed text is lost, and a discharge keeps it", async (
   await tap("Discharge");
   await tap("Discharge patient");
   await see("Readmit");
+  await tap("History");
+  await see(/discharged a patient$/);
+  await tap("Back");
+  await see("Readmit");
   await tap("Back");
   await tap("Keep editing");
   expect(screen.getByLabelText("Bed").props.value).toBe("9");

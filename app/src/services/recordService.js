@@ -26,12 +26,10 @@ export const auditQuery = (filters) =>
     api.get("/audit", { params: { ...filters, ...page } }),
   );
 
-/** Not kept once its screen closes, so that an edit starts from the server's record. */
 export const recordQuery = (topic, id) => ({
   queryKey: [topic, id, "record"],
   queryFn: () => api.get(`/${topic}/${id}`),
   enabled: Boolean(id),
-  gcTime: 0,
 });
 
 export const wholeListQuery = (topic) => ({
@@ -42,7 +40,6 @@ export const wholeListQuery = (topic) => ({
 export const organisationQuery = {
   queryKey: ["me", "organisation"],
   queryFn: async () => (await api.get("/me")).organisation,
-  gcTime: 0,
 };
 
 const hasAny = async (topic) =>

@@ -36,7 +36,9 @@ const AuditCard = ({ entry }) => {
         {entry.userName ?? "The system"} {deedText(entry)}
       </AppText>
       <AppText variant="secondary">
-        {[timeText(entry.at), entry.patientName].filter(Boolean).join(" · ")}
+        {[timeText(entry.at), entry.entityName, entry.patientName]
+          .filter(Boolean)
+          .join(" · ")}
       </AppText>
       {Object.entries(entry.detail ?? {})
         .filter(([key, value]) => value != null && !SAID.includes(key))

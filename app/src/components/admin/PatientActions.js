@@ -1,11 +1,9 @@
 import { useState } from "react";
-import useWrite from "../../hooks/useWrite";
 import { openScreen } from "../../navigation/navigationRef";
 import { changeRecord } from "../../services/recordService";
-import AppText from "../common/AppText";
+import PrintButtons from "../collections/PrintButtons";
 import Button from "../common/Button";
-import ErrorNotice from "../common/ErrorNotice";
-import Sheet from "../common/Sheet";
+import ConfirmSheet from "../documentation/ConfirmSheet";
 
 const MOVES = {
   admitted: {
@@ -27,17 +25,15 @@ const MOVES = {
 const PatientActions = ({ record, onChanged }) => {
   const [asking, setAsking] = useState(false);
   const { to, action, variant, effect } = MOVES[record.status];
-  const move = useWrite(
-    () => changeRecord("patients", record.id, { status: to }),
-    {
-      onDone: (patient) => {
-        setAsking(false);
-        onChanged(patient);
-      },
-    },
-  );
+  const done = (patient) => {
+    setAsking(false);
+    onChanged(patient);
+  };
   return (
     <>
+      {record.status === "admitted" && (
+        <PrintButtons kind="wristband" patientId={record.id} />
+      )}
       <Button
         title="Orders"
         variant="outline"
@@ -49,18 +45,15 @@ const PatientActions = ({ record, onChanged }) => {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Sheet
+        <ConfirmSheet
           title={`${action} ${record.name}?`}
+          text={effect}
+          action={`${action} patient`}
+          variant={variant}
+          send={() => changeRecord("patients", record.id, { status: to })}
+          onDone={done}
           onClose={() => setAsking(false)}
-          footer={
-            <>
-              <ErrorNotice error={move.error} />
-              <Button title={`${action} patient`} onPress={() => move.run()} />
-            </>
-          }
-        >
-          <AppText>{effect}</AppText>
-        </Sheet>
+        />
       )}
     </>
   );

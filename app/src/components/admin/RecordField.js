@@ -27,7 +27,7 @@ const Chosen = ({ description, id, onRemove }) => {
 };
 
 /** Holds the id of a record found by searching the server or, with `multiple`, a list of ids. */
-const RecordField = ({ of, value, onChange, multiple, ...field }) => {
+const RecordField = ({ of, value, onChange, multiple, prompt, ...field }) => {
   const [searching, setSearching] = useState(false);
   const ids = [value ?? []].flat();
   const without = (id) => ids.filter((other) => other !== id);
@@ -43,7 +43,7 @@ const RecordField = ({ of, value, onChange, multiple, ...field }) => {
       ))}
       {(multiple || ids.length === 0) && (
         <Button
-          title={`Choose a ${of.noun}`}
+          title={prompt ?? `Choose a ${of.noun}`}
           icon="search"
           variant="outline"
           onPress={() => setSearching(true)}

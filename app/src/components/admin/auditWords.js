@@ -7,6 +7,8 @@ const PHRASES = {
   "alert.test": "sent a test alert",
   "alerts.quiet": "changed their notification settings",
   "bedside.arrive": "scanned a wristband",
+  "critical.sent": "sent a critical result to the unit",
+  "critical.taken": "took a critical result",
   "documentation.open": "opened the documentation",
   "escalation.change": "changed the escalation times",
   "images.open": "opened the images",
@@ -34,7 +36,6 @@ const IRREGULAR = {
   give: "gave",
   hold: "held",
   overtake: "set aside",
-  own: "took",
   withdraw: "withdrew",
 };
 

@@ -40,8 +40,16 @@ const AuditLogScreen = ({ route }) => {
           header={
             !entityId && (
               <>
-                <RecordField of={patients} {...filter("patientId")} />
-                <RecordField of={users} {...filter("userId")} />
+                <RecordField
+                  of={patients}
+                  prompt="Filter by patient"
+                  {...filter("patientId")}
+                />
+                <RecordField
+                  of={users}
+                  prompt="Filter by user"
+                  {...filter("userId")}
+                />
               </>
             )
           }

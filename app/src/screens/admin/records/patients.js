@@ -9,6 +9,7 @@ import CodeField from "../../../components/admin/CodeField";
 import PatientActions from "../../../components/admin/PatientActions";
 import UnitField from "../../../components/admin/UnitField";
 import { LINES } from "../../../components/admin/formValues";
+import PrintButtons from "../../../components/collections/PrintButtons";
 import { wordOptions } from "../../../utils/options";
 import { describe } from "./describe";
 
@@ -27,6 +28,10 @@ export default describe({
   changes: patientChanges,
   createAction: "Admit",
   Actions: PatientActions,
+  followUp: ({ record, input }) =>
+    input.wristbandCode && (
+      <PrintButtons kind="wristband" patientId={record.id} />
+    ),
   patientIdOf: (values, saved) => saved?.id,
   summarise: (patient, { unitName }) => ({
     title: patient.name,

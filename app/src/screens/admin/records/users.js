@@ -1,6 +1,8 @@
 import { ROLES, userChanges, userForm } from "@bedside/rules/forms/records";
 import CodeField from "../../../components/admin/CodeField";
 import UnitField from "../../../components/admin/UnitField";
+import PrintButtons from "../../../components/collections/PrintButtons";
+import Notice from "../../../components/common/Notice";
 import { capitalise, wordOptions } from "../../../utils/options";
 import { describe, onceSaved } from "./describe";
 
@@ -40,6 +42,13 @@ export default describe({
         },
     ],
   }),
+  followUp: ({ record, input: { badgeCode } }) =>
+    badgeCode && (
+      <>
+        <Notice text="If they need a printed badge, print it now. Its code cannot be read back later." />
+        <PrintButtons kind="badge" userId={record.id} badgeCode={badgeCode} />
+      </>
+    ),
   toRequest: ({ removeBadge, ...input }) =>
     removeBadge ? { ...input, badgeCode: null } : input,
   fields: [
