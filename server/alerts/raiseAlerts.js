@@ -5,7 +5,7 @@ import { pushAlerts } from "../push/publish.js";
 /**
  * Gives each user an alert and a push, in the write that causes it. `opens` names the screen
  * that it leads to, from the app's `alertTargets`. `text` never names the patient.
- * An `urgent` alert sounds even for someone who has quieted its kind.
+ * An `urgent` alert sounds even for someone who has quieted its kind; a `silent` one has no push.
  */
 export const raiseAlerts = async (write, userIds, alert) => {
   const rows = [...new Set(userIds)].map((userId) => ({ id: newId(), userId }));
@@ -17,7 +17,7 @@ export const raiseAlerts = async (write, userIds, alert) => {
            ${alert.patientId ?? null}, ${alert.kind}, ${alert.refId}, ${alert.opens},
            ${alert.text}, ${write.now}
   `.execute(write.db);
-  pushAlerts(write, rows, alert);
+  if (!alert.silent) pushAlerts(write, rows, alert);
 };
 
 /** The `{id, userId, refId, confirmedAt}` of every alert about any of these records. */

@@ -189,6 +189,14 @@ for (const [how, leave] of Object.entries({
   });
 }
 
+test("signing out from the lock screen hands a result back too", async (t) => {
+  const { nurse, admin, phone, path } = await critical(t);
+  await nurse.post(`${path}/own`);
+  phone.socket.send(JSON.stringify({ type: "unregister" }));
+  await phone.closed;
+  assert.equal((await admin.get(path)).status, "open");
+});
+
 test("a confirmation from before a hand-back does not count after it", async (t) => {
   const { nurse, path, alerted } = await critical(t);
   await nurse.post(`${path}/own`);

@@ -12,7 +12,7 @@ import {
   withdrawLoop,
 } from "../criticalResults/loops.js";
 import { escalationPlan } from "../criticalResults/plan.js";
-import { json, newId, requireRow, updateRow } from "../db/rows.js";
+import { json, newId, ownRows, requireRow, updateRow } from "../db/rows.js";
 import { unitStaffIds } from "../users/staff.js";
 
 const NAMES_IN_ALERT = 3;
@@ -33,9 +33,20 @@ const requireCurrent = ({ status }) => {
   }
 };
 
-/** An ordinary report has one alert, which points at its first result. */
-const alertedIds = async (write, result) =>
-  userIdsOf(await alertsAbout(write, [result.id, result.reportId]));
+/** A report's ordinary results share one alert, which points at only one of them. */
+const alertedIds = async (write, { patientId, reportId }) => {
+  const report = await ownRows(write, "results")
+    .select("id")
+    .where("patientId", "=", patientId)
+    .where("reportId", "=", reportId)
+    .execute();
+  return userIdsOf(
+    await alertsAbout(
+      write,
+      report.map(({ id }) => id),
+    ),
+  );
+};
 
 /** Retires the result that a correction replaces. */
 const supersede = async (write, patient, id) => {
@@ -108,14 +119,16 @@ const announce = async (write, patient, entries) => {
       alsoIds: entry.old?.alertedIds ?? [],
     });
   }
-  // The critical alert shows the rest of its report, which so sounds only once.
-  if (criticals.length > 0) return;
+  const ordinary = entries.filter((entry) => !needsOwner(entry));
+  if (ordinary.length === 0) return;
   await raiseAlerts(write, plan.people[0], {
     kind: "result",
     opens: "result",
     patientId: patient.id,
-    refId: entries[0].row.id,
-    text: reportAnnouncement(entries),
+    refId: ordinary[0].row.id,
+    text: reportAnnouncement(ordinary),
+    // A report sounds once.
+    silent: criticals.length > 0,
   });
 };
 

@@ -173,6 +173,7 @@ test("several criticals in one report sound once, and are taken together or not 
     ["sent", "reached"],
   );
   assert.equal((await nurse.get(`/results/${first}`)).others.length, 3);
+  assert.equal((await newestAlert(nurse)).text, "New result: Chloride 9");
 
   const own = `/critical-results/${first}/own`;
   await cosigner.post(`/critical-results/${third}/own`);

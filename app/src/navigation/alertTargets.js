@@ -36,8 +36,8 @@ export const showTarget = (alert) => {
 export const markRead = async (id) => {
   const alert = await markAlertRead(id);
   refreshTopic("alerts");
-  // A critical result rings until it is taken; a held message has no such loop.
-  if (alert.opens === "feed") silence([id]);
+  // The server rings again if it is still not taken.
+  silence([id]);
   return alert;
 };
 

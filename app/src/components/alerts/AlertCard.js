@@ -15,7 +15,7 @@ import { RETIRED_LABELS, struck } from "./resultLook";
 
 const KIND_LOOKS = {
   critical: ["alert-circle", "danger"],
-  result: ["flask", "success"],
+  result: ["flask", "neutral"],
   order: ["clipboard", "info"],
   med: ["medkit", "info"],
   task: ["checkbox", "warning"],

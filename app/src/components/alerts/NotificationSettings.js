@@ -35,12 +35,7 @@ const NotificationSettings = () => {
       <QueryState query={query}>
         {({ quietKinds }) => (
           <Card>
-            <CheckField
-              label="Critical results"
-              hint="These always sound."
-              value
-              disabled
-            />
+            <CheckField label="Critical results (always on)" value disabled />
             {Object.entries(KIND_LABELS).map(([kind, label]) => (
               <CheckField
                 key={kind}

@@ -56,7 +56,7 @@ const ResponseChart = ({ times }) => {
         <Bar label="Median" seconds={figures.medianSeconds} scale={scale} />
         <Bar label="90th pct" seconds={figures.p90Seconds} scale={scale} />
         <AppText variant="secondary">
-          {figures.count} timed, {figures.missed} not {title.toLowerCase()}
+          {figures.count} timed, {figures.missed} missed
         </AppText>
       </Card>
     );

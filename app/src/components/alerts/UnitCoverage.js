@@ -1,7 +1,8 @@
+import { useState } from "react";
+import { space } from "../../constant/theme";
 import useRead from "../../hooks/useRead";
 import useWrite from "../../hooks/useWrite";
 import { sendTestAlert, testAlertQuery } from "../../services/alertService";
-import { useState } from "react";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -17,7 +18,7 @@ const UnitCoverage = ({ unit }) => {
   const answers = useRead(testAlertQuery(testId), { enabled: Boolean(testId) });
   const { name, covered, patientCount, clinicians, contacts } = unit;
   return (
-    <Card tone={covered ? "success" : "danger"}>
+    <Card tone={covered ? "success" : "danger"} style={{ gap: space.s }}>
       <AppText variant="heading">{name}</AppText>
       <AppText variant="secondary">
         {patientCount} {patientCount === 1 ? "patient" : "patients"}
