@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Picker } from "@react-native-picker/picker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { disk } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -180,10 +181,13 @@ test("a lab order takes its tube's volume and its test's name, and can be cancel
   await tap("New order");
   await tap("Lab", "radio");
   await type("Test", "Blood count");
-  await waitFor(() =>
-    expect(JSON.stringify(screen.toJSON())).toContain("Lavender"),
+  const picker = await waitFor(
+    () =>
+      screen
+        .UNSAFE_getAllByType(Picker)
+        .find(({ props }) => props.children[1].length).props,
   );
-  fireEvent(screen.getByLabelText("Tube"), "valueChange", "Lavender");
+  await act(() => picker.onValueChange("Lavender"));
   await tap("Place order");
   await tap("Done");
   await tap(/Blood count/);

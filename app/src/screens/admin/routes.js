@@ -2,7 +2,10 @@ import Report from "../../components/admin/Report";
 import { ADMIN } from "../../constant/roles";
 import AdminScreen from "./AdminScreen";
 import AuditLogScreen from "./AuditLogScreen";
+import OrderScreen from "./OrderScreen";
 import { recordScreens, withProps } from "./recordScreens";
+import medications from "./records/medications";
+import orders from "./records/orders";
 import organisation from "./records/organisation";
 import patients from "./records/patients";
 import protocols from "./records/protocols";
@@ -10,7 +13,16 @@ import templates from "./records/templates";
 import units from "./records/units";
 import users from "./records/users";
 
-const RECORDS = [patients, users, units, templates, protocols, organisation];
+const RECORDS = [
+  patients,
+  orders,
+  users,
+  units,
+  medications,
+  templates,
+  protocols,
+  organisation,
+];
 
 const reportRoute = (name, { report, ...menu }) => ({
   name,
@@ -21,6 +33,7 @@ const reportRoute = (name, { report, ...menu }) => ({
 export default [
   { name: "Admin", component: AdminScreen },
   ...RECORDS.flatMap(recordScreens),
+  { name: "Order", component: OrderScreen, patientData: true },
   reportRoute("MedicationReport", {
     report: "medications",
     title: "Medication safety",
