@@ -4,7 +4,7 @@ import { dateText } from "@bedside/rules/time";
 const TUBE_STOCK = {
   width: 406,
   height: 203,
-  text: { x: 14, y: 6, width: 378 },
+  text: { x: 14, y: 9, width: 378 },
   barcode: { x: 0, y: 110, width: 406, height: 64 },
 };
 

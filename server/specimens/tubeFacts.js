@@ -12,10 +12,9 @@ export const factColumns = sql`
   s.*,
   ${nameOf("s.recordedBy")} as "recordedByName",
   (select status from orders where id = s."orderId") as "orderStatus",
-  (select case when d.status = 'given' then d."givenAt" end from doses d
-   where s."beforeMedOrderId" is not null and d."patientId" = s."patientId"
-     and d."medOrderId" = s."beforeMedOrderId" and d."scheduledAt" >= s."dueAt"
-   order by d."scheduledAt", d.status <> 'given' limit 1) as "doseGivenAt"`;
+  (select d."givenAt" from doses d
+   where d."medOrderId" = s."beforeMedOrderId" and d."scheduledAt" >= s."dueAt"
+   order by d."scheduledAt" limit 1) as "doseGivenAt"`;
 
 /**
  * The tubes that hold some specimen orders of `context.patient`, each with every test on its

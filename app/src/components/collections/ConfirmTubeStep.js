@@ -61,7 +61,8 @@ const ConfirmTubeStep = ({ draw, frame }) => {
     },
     defaultValues: {
       tubeType: tube.type.name,
-      volumeMl: String(tube.volumeMl),
+      volumeMl: tube.volumeMl,
+      ...draw.entry,
     },
     send,
     onDone: draw.collected,

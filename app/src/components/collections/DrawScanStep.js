@@ -1,12 +1,14 @@
+import { collectionCautions } from "@bedside/rules/collectionChecks";
 import { orderOfDrawAdvice } from "@bedside/rules/orderOfDraw";
 import { openScreen } from "../../navigation/navigationRef";
-import { CONNECTION_NEEDED, useConnection } from "../../services/connection";
+import { useConnection } from "../../services/connection";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import Section from "../common/Section";
 import Scanner from "../scanner/Scanner";
+import OfflineNotice from "./OfflineNotice";
 import TubeSummary from "./TubeSummary";
 
 const titleOf = ({ wristband, plan, tube }) => {
@@ -17,11 +19,19 @@ const titleOf = ({ wristband, plan, tube }) => {
     : "Scan tube";
 };
 
+/** Keeps the next tube in view: of the finished ones, only the last stays above it. */
+const inViewOrder = ({ draw, waiting }) => {
+  const finished = draw.filter((tube) => !waiting.includes(tube));
+  return [...finished.slice(-1), ...waiting, ...finished.slice(0, -1)];
+};
+
 /** The wristband, and then each label. One scanner serves both, so it knows what it has just seen. */
 const DrawScanStep = ({ draw, frame, sheets }) => {
   const { patient, plan, tube, wristband } = draw;
   const online = useConnection((connection) => connection.online);
   const advice = orderOfDrawAdvice(tube, plan.waiting);
+  // Said before the needle goes in, and again when the tube is confirmed.
+  const cautions = collectionCautions(draw.facts, tube);
   const toDraw = plan.waiting.includes(tube) ? plan.waiting : [tube];
 
   const card = (one, props) => (
@@ -54,24 +64,15 @@ const DrawScanStep = ({ draw, frame, sheets }) => {
         label: "Labels and history",
         onPress: () => openScreen("Specimens", { patientId: patient.id }),
       }}
-      top={
-        online ? (
-          scanner
-        ) : (
-          <Notice
-            strip
-            tone="danger"
-            icon="cloud-offline"
-            text={CONNECTION_NEEDED}
-          />
-        )
-      }
+      top={online ? scanner : <OfflineNotice />}
       footer={
         <Button
           title="Not collected"
           variant="outline"
           disabled={!online}
-          onPress={() => sheets.notCollected(toDraw)}
+          onPress={() =>
+            sheets.notCollected([...plan.waiting, ...plan.later], toDraw)
+          }
         />
       }
     >
@@ -79,7 +80,12 @@ const DrawScanStep = ({ draw, frame, sheets }) => {
         <Notice text="The wristband scan has expired. Scan it again." />
       )}
       {advice && <Notice tone="warning" text={advice} />}
-      {plan.draw.map((one, index) => card(one, { position: index + 1 }))}
+      {cautions.map(({ caution, message }) => (
+        <Notice key={caution} tone="warning" text={message} />
+      ))}
+      {inViewOrder(plan).map((one) =>
+        card(one, { position: plan.draw.indexOf(one) + 1 }),
+      )}
       {plan.later.length > 0 && (
         <Section title="Due later">
           {plan.later.map((one) => card(one, { showDue: true }))}

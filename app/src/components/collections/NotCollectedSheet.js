@@ -12,12 +12,12 @@ import ErrorNotice from "../common/ErrorNotice";
 import FormField from "../common/FormField";
 import Sheet from "../common/Sheet";
 
-/** All of `tubes` start ticked, since a patient who is away misses every one. */
-const NotCollectedSheet = ({ patient, tubes, onClose }) => {
+/** `ticked` is the rest of this draw, since a patient who is away misses all of it. */
+const NotCollectedSheet = ({ patient, tubes, ticked, onClose }) => {
   const online = useConnection((connection) => connection.online);
   const { control, watch, error, submit } = useSchemaForm({
     schema: notCollectedForm,
-    defaultValues: { specimenIds: tubes.map(({ id }) => id) },
+    defaultValues: { specimenIds: ticked.map(({ id }) => id) },
     send: (entry) => markNotCollected(patient.id, entry),
     onDone: onClose,
   });

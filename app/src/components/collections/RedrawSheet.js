@@ -25,7 +25,7 @@ const RedrawSheet = ({ patient, tube, onClose }) => {
   const missed = tube.status === "notCollected";
   const { control, error, submit } = useSchemaForm({
     schema: redrawForm,
-    defaultValues: { reason: missed ? `Not collected: ${tube.reason}` : "" },
+    defaultValues: { reason: missed ? tube.reason : "" },
     send: (request) => redrawSpecimen(tube.id, request),
     onDone: setRedraw,
   });

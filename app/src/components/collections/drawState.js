@@ -1,12 +1,14 @@
 /**
  * What a visit remembers. `wristband` and `label` are scans; `chosen` is the label code of a
- * tube picked out of order; `justDrawn` is the last label collected, and when.
+ * tube picked out of order; `entry` is a refused confirmation, kept to be corrected;
+ * `justDrawn` is the last label collected, and when.
  */
 export const NEW_DRAW = {
   wristband: null,
   chosen: null,
   label: null,
   refusal: null,
+  entry: null,
   justDrawn: null,
   left: false,
 };
@@ -18,10 +20,12 @@ const CHANGES = {
     label,
     chosen: labelCode,
     refusal: null,
+    entry: null,
   }),
   collected: ({ justDrawn }) => ({ justDrawn, label: null, chosen: null }),
   refused: ({ refusal }, { wristband, label }) => ({
     refusal,
+    entry: refusal.entry,
     // After a wrong wristband, nothing proves who is in the bed.
     wristband: refusal.check === "patient" ? null : wristband,
     // A wrong type or volume is put right without another scan.

@@ -14,7 +14,8 @@ const NotesSheet = ({ tube, onClose }) => (
 const useTubeSheets = (patient) => {
   const [shown, setShown] = useState(null);
   return {
-    notCollected: (tubes) => setShown({ Panel: NotCollectedSheet, tubes }),
+    notCollected: (tubes, ticked) =>
+      setShown({ Panel: NotCollectedSheet, tubes, ticked }),
     redraw: (tube) => setShown({ Panel: RedrawSheet, tube }),
     notes: (tube) => setShown({ Panel: NotesSheet, tube }),
     open: shown && patient && (

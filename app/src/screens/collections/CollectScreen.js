@@ -2,10 +2,12 @@ import ConfirmTubeStep from "../../components/collections/ConfirmTubeStep";
 import DrawFinishedStep from "../../components/collections/DrawFinishedStep";
 import DrawRefusedStep from "../../components/collections/DrawRefusedStep";
 import DrawScanStep from "../../components/collections/DrawScanStep";
+import OfflineNotice from "../../components/collections/OfflineNotice";
 import useDraw from "../../components/collections/useDraw";
 import usePatientTubes from "../../components/collections/usePatientTubes";
 import useTubeSheets from "../../components/collections/useTubeSheets";
 import Screen from "../../components/common/Screen";
+import { useConnection } from "../../services/connection";
 
 const STEP_ICONS = ["person", "flask", "checkmark-done"];
 
@@ -41,9 +43,16 @@ const Draw = ({ chart, wristband }) => {
 const CollectScreen = ({ route }) => {
   const { patientId, wristband } = route.params;
   const { query, chart } = usePatientTubes(patientId);
+  const online = useConnection((connection) => connection.online);
   // The cache may be hours old, so a draw starts from a fresh answer, or from its failure.
-  if (!chart || !query.isFetchedAfterMount) {
-    return <Screen title="Collect" query={{ ...query, data: undefined }} />;
+  if (!chart || (online && !query.isFetchedAfterMount)) {
+    return (
+      <Screen
+        title="Collect"
+        top={!online && <OfflineNotice />}
+        query={{ ...query, data: undefined }}
+      />
+    );
   }
   return <Draw key={patientId} chart={chart} wristband={wristband} />;
 };
