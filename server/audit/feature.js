@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { z } from "zod";
 import { id, text } from "@bedside/rules/forms/fields";
 import { pageOf, pageQuery, readPage } from "../db/paging.js";
@@ -21,6 +22,25 @@ const auditShape = recordShape({
   at: timeShape,
 });
 
+const NAME_COLUMNS = {
+  Unit: "units.name",
+  User: "users.displayName",
+  Medication: "medications.name",
+  Template: "templates.name",
+  Protocol: "protocols.title",
+  Tube: "tubes.name",
+  Order: "orders.text",
+  Result: "results.name",
+};
+
+const entityName = sql`case entity ${sql.join(
+  Object.entries(NAME_COLUMNS).map(
+    ([entity, column]) => sql`when ${sql.lit(entity)} then (
+      select ${sql.ref(column)} from ${sql.table(column.split(".")[0])} where id = "entityId"::uuid)`,
+  ),
+  sql` `,
+)} end`.as("entityName");
+
 const listAudit = {
   method: "GET",
   url: "/audit",
@@ -35,6 +55,7 @@ const listAudit = {
       .leftJoin("patients", "patients.id", "auditLog.patientId")
       .selectAll("auditLog")
       .select([
+        entityName,
         "users.displayName as userName",
         "patients.name as patientName",
       ]);

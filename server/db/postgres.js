@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import { columnParsers } from "./columnParsers.js";
+import { AHEAD_MARK } from "./rows.js";
 
 const POOL_SIZE = 16;
 const MAX_PREPARED_STATEMENTS = 1000;
@@ -24,6 +25,36 @@ const prepared = (text, values) => {
     statementNames.set(text, `s${statementNames.size}`);
   }
   return { name: statementNames.get(text), text, values };
+};
+
+/**
+ * Round trips cost more than our statements do. So `begin`, and whatever `sendAhead` marked,
+ * leave in one packet with the next statement, which then also fails for them.
+ */
+const pipelined = (client) => {
+  const { stream } = client.connection;
+  let ahead = [];
+  const query = async (text, values) => {
+    if (ahead.length === 0) stream.cork();
+    const result = client.query(prepared(text, values));
+    if (text === "begin" || text.startsWith(AHEAD_MARK)) {
+      ahead.push(
+        result.then(
+          () => null,
+          (error) => error,
+        ),
+      );
+      return { rows: [] };
+    }
+    stream.uncork();
+    const earlier = ahead;
+    ahead = [];
+    return result.finally(async () => {
+      const error = (await Promise.all(earlier)).find(Boolean);
+      if (error && text !== "rollback") throw error;
+    });
+  };
+  return { query, release: () => client.release() };
 };
 
 export const openPostgres = async (url, log) => {
@@ -65,13 +96,7 @@ export const openPostgres = async (url, log) => {
   return {
     listen,
     pool: {
-      connect: async () => {
-        const client = await pool.connect();
-        return {
-          query: (text, values) => client.query(prepared(text, values)),
-          release: () => client.release(),
-        };
-      },
+      connect: async () => pipelined(await pool.connect()),
       end: async () => {
         closed = true;
         await Promise.all([listener?.end(), pool.end()]);

@@ -12,6 +12,15 @@ export const json = (value) => sql`${JSON.stringify(value)}::text::jsonb`;
 export const isAnyOf = (column, ids) =>
   sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 
+export const AHEAD_MARK = "/* ahead */";
+
+/** Runs a statement whose result is not needed. In a transaction it takes no round trip of its own. */
+export const sendAhead = (db, statement) =>
+  (db.isTransaction
+    ? sql`${sql.raw(AHEAD_MARK)} ${statement}`
+    : statement
+  ).execute(db);
+
 /** Inserts one row into the write's organisation and returns it. */
 export const insertRow = (write, table, values) =>
   write.db

@@ -27,6 +27,7 @@ test("a write is audited with its author and the values it replaced", async () =
   const [change, admission] = await auditOf(patient);
   assert.equal(admission.action, "patient.admit");
   assert.equal(change.userId, admin.id);
+  assert.equal((await auditOf(unit))[0].entityName, unit.name);
   assert.deepEqual(change.detail, { bed: { from: "1", to: "2" } });
 });
 

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { Refusal } from "@bedside/rules/refusals";
-import { json, newId } from "../db/rows.js";
+import { json, newId, sendAhead } from "../db/rows.js";
 import { EVENT_CHANNEL } from "./events.js";
 
 const UNIQUE_VIOLATION = "23505";
@@ -28,7 +28,9 @@ export const auditRow = (context, action, entity, record, detail) => ({
 
 /** Stores audit rows, idempotency records and notifications in one round trip. */
 export const storeTrail = (db, { audits, keys = [], events = [] }) =>
-  sql`
+  sendAhead(
+    db,
+    sql`
     with audited as (
       insert into "auditLog"
       select * from jsonb_populate_recordset(null::"auditLog", ${json(audits)})
@@ -37,7 +39,8 @@ export const storeTrail = (db, { audits, keys = [], events = [] }) =>
       select * from jsonb_populate_recordset(null::"idempotencyKeys", ${json(keys)})
     )
     select pg_notify(${EVENT_CHANNEL}, event) from unnest(${events}::text[]) as event
-  `.execute(db);
+  `,
+  );
 
 /**
  * The one write path: a transaction holding the change, its audit rows, its idempotency

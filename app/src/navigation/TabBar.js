@@ -17,6 +17,14 @@ const Tab = ({ name, selected, useBadge = useNoBadge, onPress }) => {
       onPress={onPress}
       style={({ pressed }) => [styles.tab, pressed && pressedStyle]}
     >
+      <AppText
+        color={ink}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
       <View>
         <Icon
           name={`${TAB_ICONS[name]}${selected ? "" : "-outline"}`}
@@ -33,14 +41,6 @@ const Tab = ({ name, selected, useBadge = useNoBadge, onPress }) => {
           </AppText>
         )}
       </View>
-      <AppText
-        color={ink}
-        maxFontSizeMultiplier={1.2}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {name}
-      </AppText>
     </Pressable>
   );
 };
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    // The name is read before the count, and drawn under it.
+    flexDirection: "column-reverse",
     minWidth: 48,
     minHeight: 58,
     alignItems: "center",
