@@ -1,7 +1,10 @@
 import { sql } from "kysely";
+import { SECOND, later } from "@bedside/rules/time";
 import { raiseAlerts } from "../alerts/raiseAlerts.js";
-import { fallbackContactIds } from "../criticalResults/plan.js";
-import { ownRows } from "../db/rows.js";
+import { escalationPlan, fallbackContactIds } from "../criticalResults/plan.js";
+import { ownRows, updateRow } from "../db/rows.js";
+import { pushAlerts } from "../push/publish.js";
+import { storedTimer } from "../service/timers.js";
 import { adminIds, unitStaffIds } from "../users/staff.js";
 import { missingText } from "./heldMessages.js";
 
@@ -11,6 +14,31 @@ const isNewKindOfHold = async (write, { id, cause }) =>
     .where(sql`status = 'held' and cause = ${cause} and id <> ${id}`)
     .limit(1)
     .executeTakeFirst());
+
+const remindLater = async (write, { id }) => {
+  const { times } = await escalationPlan(write, null);
+  const remindAt = later(write.now, times.remindSeconds * SECOND);
+  await updateRow(write, "feedMessages", id, { remindAt });
+};
+
+/** A held critical value keeps sounding until one of the contacts opens it. */
+export const heldCriticalReminder = storedTimer({
+  table: "feedMessages",
+  column: "remindAt",
+  fire: async (write, row) => {
+    const alerts = await ownRows(write, "alerts")
+      .select(["id", "userId", "read"])
+      .where("refId", "=", row.id)
+      .where("kind", "=", "critical")
+      .execute();
+    if (row.status !== "held" || alerts.some(({ read }) => read)) {
+      await updateRow(write, "feedMessages", row.id, { remindAt: null });
+      return;
+    }
+    pushAlerts(write, alerts, { kind: "critical" });
+    await remindLater(write, row);
+  },
+});
 
 const alertOffice = async (write, row) => {
   const alert = { opens: "feed", refId: row.id, patientId: row.patientId };
@@ -22,6 +50,7 @@ const alertOffice = async (write, row) => {
       kind: "critical",
       text: `Critical result on no chart: ${first}${others}`,
     });
+    await remindLater(write, row);
   } else if (await isNewKindOfHold(write, row)) {
     // One wrong setting can hold thousands, so admins hear of each cause once.
     await raiseAlerts(write, await adminIds(write), {

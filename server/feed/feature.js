@@ -1,3 +1,4 @@
+import { heldCriticalReminder } from "./announceHold.js";
 import { addCommands } from "./commands/commands.js";
 import { heldForPatient } from "./heldMessages.js";
 import { receive } from "./receive.js";
@@ -22,6 +23,7 @@ export default {
   chart: async (context) => ({
     heldMessages: await heldForPatient(context, context.patient),
   }),
+  timers: [heldCriticalReminder],
   setUp,
   addCommands,
 };

@@ -408,3 +408,53 @@ test("a discontinuation that may mean a hand-entered order is put before the uni
   assert.deepEqual(await missingFrom(who), []);
   assert.ok((await admin.get("/feed")).lastHeardAt >= row.receivedAt);
 });
+
+test("a critical value under a specimen is no result, but is not lost", async () => {
+  const who = await admitByFeed();
+  const row = await held(oru(who, ["SPM|1", obx({ 8: "HH" })]), /not a result/);
+  assert.deepEqual(await currentResults(who), []);
+  assert.equal((await alertsOf(admin, row, "critical")).length, 1);
+});
+
+test("an 11-digit NDC finds its pack, and an as-needed order keeps its reason", async () => {
+  const who = await admitByFeed();
+  const { id } = await ward.stock({ barcode: "0069-4200-30" });
+  const timing = { 3: "Q6H", 9: "PRN", 10: "For pain" };
+  await applied(
+    rde(who, {
+      placer: "1",
+      drug: "00069420030",
+      give: { 3: "2", 5: "TAB" },
+      timing,
+    }),
+  );
+  const [{ text, medOrder }] = (await chartOf(who)).orders;
+  assert.deepEqual(
+    [text, medOrder.medicationId, medOrder.prn, medOrder.frequencyHours],
+    ["Metoprolol tartrate 2 tablets. For pain", id, true, 6],
+  );
+});
+
+test(
+  "a held critical value sounds again until a contact opens it",
+  { timeout: 30_000 },
+  async () => {
+    const row = await held(oru(person(), [obx({ 8: "HH" })]), /No patient/);
+    const [alert] = await alertsOf(admin, row, "critical");
+    const pushed = new Promise((resolve) =>
+      server.service.events.on("alerts", ({ pairs }) => {
+        if (pairs.some(([, id]) => id === alert.id)) resolve();
+      }),
+    );
+    await server.advance({ minutes: 2 });
+    await pushed;
+    await admin.patch(`/alerts/${alert.id}`, { read: true });
+    await server.advance({ minutes: 2 });
+    const { remindAt } = await server.service.db
+      .selectFrom("feedMessages")
+      .select("remindAt")
+      .where("id", "=", row.id)
+      .executeTakeFirst();
+    assert.equal(remindAt, null);
+  },
+);

@@ -20,12 +20,14 @@ create table "feedMessages" (
   -- While it is held: what the chart lacks, and the critical values that nobody has on a chart.
   missing jsonb not null default '[]',
   "criticalValues" text[] not null default '{}',
+  "remindAt" timestamptz,
   "settledBy" uuid references users,
   "settledAt" timestamptz,
   "dismissReason" text,
   unique ("orgId", hash)
 );
 create index on "feedMessages" ("orgId", id);
+create index on "feedMessages" ("remindAt") where "remindAt" is not null;
 create index on "feedMessages" ("orgId", status, id) where status <> 'applied';
 create index on "feedMessages" ("orgId", mrn, id) where status = 'held';
 create index on "feedMessages" ("orgId", mrn, id) where type like 'ADT%';

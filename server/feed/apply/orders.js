@@ -45,6 +45,7 @@ const place = async (write, message, patient, order) => {
   const last = history.at(-1);
   if (isOvertaken(history, message)) return "overtaken by a later message";
   if (last?.event === "stopped" && last.messageId !== message.id) {
+    if (!order.restates && order.control !== "NW") return "already stopped";
     throw new Hold(
       "state",
       "An order with this number has already been stopped.",

@@ -8,7 +8,7 @@ import {
   restateResult,
   withdrawResult,
 } from "../../results/results.js";
-import { readRange, reportsIn } from "../hl7/observations.js";
+import { criticalValuesIn, readRange, reportsIn } from "../hl7/observations.js";
 import { named } from "../hl7/segment.js";
 import { readInstant } from "../hl7/time.js";
 import { Hold, unknownPatient } from "./Hold.js";
@@ -180,13 +180,19 @@ const settleEntry = async (write, message, patient, entry) => {
   }
   if (current && isSameFinding(current, fields)) {
     if (latePreliminary) return { outcome: "unchanged" };
-    const { notes, rangeText, refLow = null, refHigh = null } = fields;
-    if (notes !== current.notes || rangeText !== current.rangeText) {
+    const { notes, rangeText, refLow = null, refHigh = null, flag } = fields;
+    const reflagged = flag && flag !== current.flag;
+    if (
+      notes !== current.notes ||
+      rangeText !== current.rangeText ||
+      reflagged
+    ) {
       await restateResult(write, patient, current, {
         notes,
         rangeText,
         refLow,
         refHigh,
+        flag,
       });
     }
     return { outcome: "unchanged", remember: true };
@@ -236,7 +242,14 @@ const apply = async (write, message, patient) => {
     );
   }
   const entries = await entriesIn(write, message, patient);
-  if (entries.length === 0) return "It holds no results";
+  if (entries.length === 0) {
+    if (criticalValuesIn(message.segments).length === 0)
+      return "It holds no results";
+    throw new Hold(
+      "invalid",
+      "Its critical value is not under an OBR, so it is not a result.",
+    );
+  }
   matchPriors(entries, await readKnown(write, patient, entries));
   for (const entry of entries) {
     Object.assign(entry, await settleEntry(write, message, patient, entry));

@@ -177,6 +177,10 @@ test("identity needs the MRN, and a birth date and family name that agree", () =
     );
   assert.equal(sent({ 3: "999^^^USA^SS~0042^^^H^MR" }).mrn, "0042");
   assert.equal(sent({ 3: "999^^^USA^SS" }).mrn, "");
+  assert.equal(
+    sent({ 5: "Roe^^^^^^M~Pena^^^^^^D~Other^^^^^^L" }).family,
+    "Pena",
+  );
   const ours = { name: "DE LA PEÑA, Inés", dob: "1961-04-09" };
   assert.equal(
     identityDoubt(sent({ 5: "de la Pena", 7: "196104092330-0800" }), ours),

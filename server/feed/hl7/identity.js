@@ -6,6 +6,8 @@ import { readDate } from "./time.js";
 const RECORD_NUMBER = /^MRN?$/i;
 // Social security, licence, passport, account, visit and national numbers.
 const NEVER_A_RECORD_NUMBER = /^(SSN?|DL|PPN|AN|VN|NH.*|NI|MA|MC)$/i;
+// Alias, maiden name and nickname.
+const OTHER_NAMES = ["A", "M", "N"];
 const SEXES = { F: "female", M: "male", O: "other", A: "other", X: "other" };
 
 const recordNumber = (pid) => {
@@ -21,7 +23,8 @@ const recordNumber = (pid) => {
 export const identityIn = (segments) => {
   const pid = firstNamed(segments, "PID");
   const names = pid.repeats(5);
-  const name = names.find((each) => each.get(7) === "L") ?? names[0];
+  const name =
+    names.find((each) => !OTHER_NAMES.includes(each.get(7))) ?? names[0];
   const family = name.get(1);
   const given = [name.get(2), name.get(3)].filter(Boolean).join(" ");
   return {
