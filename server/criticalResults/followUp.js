@@ -119,7 +119,12 @@ const patientChanged = async (write, { before, patient }) => {
 export const reactions = {
   userChanged,
   patientChanged,
-  signedOut: (write, { user }) => releaseAllOf(write, user.id, "signed-out"),
+  signedOut: (write, { user }) =>
+    releaseAllOf(
+      write,
+      user.id,
+      user.active ? "signed-out" : "account-changed",
+    ),
   lockedPhoneSignedOut: (write, { userId }) =>
     releaseAllOf(write, userId, "signed-out"),
 };
