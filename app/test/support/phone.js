@@ -1,9 +1,13 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
 import { connect } from "../../../testing/client";
 import App from "../../App";
 import { openScreen } from "../../src/navigation/navigationRef";
 import { signOut } from "../../src/services/authService";
+import { useConnection } from "../../src/services/connection";
 import { setServerAddress } from "../../src/services/serverAddress";
+import { useSession } from "../../src/services/session";
 
 export { createWard, uniqueCode } from "../../../testing/ward";
 
@@ -44,7 +48,32 @@ export const openApp = async ({ user }) => {
   return app;
 };
 
+/** Everything that the phone has stored, by where it is. */
+export const deviceStorage = async () => ({
+  rows: await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+  secrets: [...keychain],
+});
+
+const wipeDevice = async () => {
+  await act(signOut);
+  await AsyncStorage.clear();
+  keychain.clear();
+};
+
+/** Kills the app with no warning, and launches it on what it had stored. */
+export const relaunch = async () => {
+  const { rows, secrets } = await deviceStorage();
+  screen.unmount();
+  // With no token, signing out empties the app's memory and tells the server nothing.
+  useSession.setState({ ready: false, token: null, signInOptions: null });
+  await wipeDevice();
+  await AsyncStorage.multiSet(rows);
+  secrets.forEach(([key, value]) => keychain.set(key, value));
+  return launch();
+};
+
 afterEach(async () => {
   await server.setConditions({});
-  await act(signOut);
+  await wipeDevice();
+  useConnection.setState({ online: true });
 });

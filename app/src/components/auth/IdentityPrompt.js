@@ -1,23 +1,15 @@
-import { useState } from "react";
 import { useSession } from "../../services/session";
-import Button from "../common/Button";
-import TextField from "../common/TextField";
+import LocalPrompt from "./LocalPrompt";
+import ProviderPrompt from "./ProviderPrompt";
 
-/** Has someone prove who they are, and calls `onProof` with the body for `identityProof`. */
+/**
+ * Has someone prove who they are, and calls `onProof` with the body for `identityProof`.
+ * With single sign-on, a proof works once.
+ */
 const IdentityPrompt = ({ action, onProof }) => {
-  const [standIn, setStandIn] = useState("");
-  const secret = useSession((session) => session.localSecret);
-  return (
-    <>
-      <TextField
-        label="User name"
-        autoCapitalize="none"
-        value={standIn}
-        onChange={setStandIn}
-      />
-      <Button title={action} onPress={() => onProof({ standIn, secret })} />
-    </>
-  );
+  const method = useSession((session) => session.signInOptions?.method);
+  const Prompt = method === "local" ? LocalPrompt : ProviderPrompt;
+  return <Prompt action={action} onProof={onProof} />;
 };
 
 export default IdentityPrompt;

@@ -1,26 +1,29 @@
 import { useEffect } from "react";
-import { useQuery } from "@tanstack/react-query";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constant/theme";
 import SignInScreen from "../../screens/auth/SignInScreen";
-import {
-  loadSignInOptions,
-  meQuery,
-  resumeSession,
-} from "../../services/authService";
+import { launchApp } from "../../services/launch";
 import { useSession } from "../../services/session";
+import Workspace from "./Workspace";
 
 /** Shows its children to a signed-in user, and else the sign-in screen. */
 const SessionGate = ({ children }) => {
-  const signedIn = useSession((session) =>
-    Boolean(session.token && session.me),
+  const { ready, token, me } = useSession();
+  useEffect(launchApp, []);
+  return (
+    <View style={styles.gate}>
+      {ready && me && (
+        <Workspace key={me.user.id} locked={!token}>
+          {children}
+        </Workspace>
+      )}
+      {ready && !token && <SignInScreen />}
+    </View>
   );
-  const { data: me } = useQuery({ ...meQuery, enabled: signedIn });
-  useEffect(() => {
-    if (me) useSession.setState({ me });
-  }, [me]);
-  useEffect(() => {
-    Promise.allSettled([loadSignInOptions(), resumeSession()]);
-  }, []);
-  return signedIn ? children : <SignInScreen />;
 };
+
+const styles = StyleSheet.create({
+  gate: { flex: 1, backgroundColor: colors.action },
+});
 
 export default SessionGate;

@@ -5,14 +5,16 @@ import { usableData } from "./QueryState";
 
 const CacheBanner = ({ query }) => {
   const online = useConnection((connection) => connection.online);
-  const { timeText } = useWardClock();
+  const { now, timeText } = useWardClock();
   if (!usableData(query) || (online && !query.isError)) return null;
+  // The query was stamped by the phone's clock, which may be wrong.
+  const fetchedAt = now - (Date.now() - query.dataUpdatedAt);
   return (
     <Notice
       strip
       tone="warning"
       icon="cloud-offline"
-      text={`Last updated ${timeText(query.dataUpdatedAt)}`}
+      text={`Last updated ${timeText(fetchedAt)}`}
     />
   );
 };
