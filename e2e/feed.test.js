@@ -62,6 +62,7 @@ journey(
     await desk.type("Reason", "Outpatient. Phoned the clinic.");
     await desk.tap("Dismiss message");
     await desk.see("Why it was dismissed");
+    await desk.gone(/It could not be filed/);
     await desk.tap("Back");
 
     await desk.tap(/Unknown test/);

@@ -3,10 +3,10 @@ import { SECOND, later } from "@bedside/rules/time";
 import { raiseAlerts } from "../alerts/raiseAlerts.js";
 import { escalationPlan, fallbackContactIds } from "../criticalResults/plan.js";
 import { ownRows, updateRow } from "../db/rows.js";
-import { pushAlerts } from "../push/publish.js";
+import { pushAlerts, settleAlerts } from "../push/publish.js";
 import { storedTimer } from "../service/timers.js";
 import { adminIds, unitStaffIds } from "../users/staff.js";
-import { missingText } from "./heldMessages.js";
+import { missingText, noteHeldChange } from "./heldMessages.js";
 
 const isNewKindOfHold = async (write, { id, cause }) =>
   !(await ownRows(write, "feedMessages")
@@ -39,6 +39,20 @@ export const heldCriticalReminder = storedTimer({
     await remindLater(write, row);
   },
 });
+
+/** Once a message is applied or dismissed, nobody needs to open its alerts. */
+export const clearHoldAlerts = async (write, { id }) => {
+  const alerts = await write.db
+    .updateTable("alerts")
+    .set({ read: true })
+    .where("refId", "=", id)
+    .where("opens", "=", "feed")
+    .returning(["id", "userId"])
+    .execute();
+  settleAlerts(write, alerts);
+  for (const { userId } of alerts) write.changed("alerts", userId);
+  noteHeldChange(write);
+};
 
 const alertOffice = async (write, row) => {
   const alert = { opens: "feed", refId: row.id, patientId: row.patientId };

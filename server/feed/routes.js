@@ -7,11 +7,8 @@ import { ownRows, requireRow } from "../db/rows.js";
 import { ADMIN, ALL_STAFF, CHART_READERS } from "../http/roles.js";
 import { organisationScope, patientInPath } from "../http/scopes.js";
 import { auditRow, storeTrail } from "../service/write.js";
-import {
-  heldForPatient,
-  heldMessages,
-  noteHeldChange,
-} from "./heldMessages.js";
+import { clearHoldAlerts } from "./announceHold.js";
+import { heldForPatient, heldMessages } from "./heldMessages.js";
 import { replay } from "./receive.js";
 
 const REPLAYS_PER_REQUEST = 50;
@@ -181,7 +178,7 @@ const dismiss = adminRoute({
       .executeTakeFirst();
     if (!row) throw notHeld();
     write.audit("feed.dismiss", "FeedMessage", row, write.body);
-    noteHeldChange(write);
+    await clearHoldAlerts(write, row);
     return shown(row);
   },
 });

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { Refusal } from "@bedside/rules/refusals";
 import { json } from "../db/rows.js";
 import { lockPatient } from "../patients/lockPatient.js";
-import { announceHold } from "./announceHold.js";
+import { announceHold, clearHoldAlerts } from "./announceHold.js";
 import { Hold } from "./apply/Hold.js";
 import { clip } from "./apply/clip.js";
 import { handlerFor } from "./apply/handlers.js";
@@ -33,7 +33,7 @@ const applyWhole = async (write, message, claim) => {
   if (hold || message.unfit) throw message.unfit ?? hold;
   const outcome = await handler.apply(write, message, patient);
   write.audit("feed.apply", "FeedMessage", row, { outcome });
-  if (message.replayed) noteHeldChange(write);
+  if (message.replayed) await clearHoldAlerts(write, row);
   else write.changed("feed");
   return { status: "applied", outcome };
 };

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { insertRow, json, ownRows, updateRow } from "../../db/rows.js";
+import { json, newId, ownRows, sendAhead, updateRow } from "../../db/rows.js";
 import { noteHeldChange } from "../heldMessages.js";
 import { sameOrder } from "../hl7/orders.js";
 
@@ -31,14 +31,21 @@ export const mentionOf = ({ placer, filler, testCodes }) => ({
   testCodes,
 });
 
-export const logOrderEvent = (write, message, patient, order, fields) =>
-  insertRow(write, "feedOrders", {
+export const logOrderEvent = (write, message, patient, order, fields) => {
+  const entry = {
+    id: newId(),
+    orgId: write.orgId,
     patientId: patient.id,
     messageId: message.id,
     ...mentionOf(order),
     terms: termsOf(order),
     ...fields,
-  });
+  };
+  return sendAhead(
+    write.db,
+    sql`insert into "feedOrders" select * from jsonb_populate_record(null::"feedOrders", ${json(entry)})`,
+  );
+};
 
 /**
  * Strikes an order from earlier held messages, now that it is stopped or replaced, so that

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { sql } from "kysely";
 import { NAME_LENGTH } from "@bedside/rules/forms/fields";
 import { ms } from "@bedside/rules/time";
-import { json, newId, ownRows } from "../../db/rows.js";
+import { json, newId, ownRows, sendAhead } from "../../db/rows.js";
 import {
   recordResults,
   restateResult,
@@ -225,12 +225,15 @@ const remember = (write, message, patient, entries) => {
       resultId: resultId ?? prior?.resultId,
     }),
   );
-  return sql`
+  return sendAhead(
+    write.db,
+    sql`
     insert into "feedResults"
     select * from jsonb_populate_recordset(null::"feedResults", ${json(rows)})
     on conflict (id) do update set ("messageId", "observedAt", preliminary, "resultId")
       = (excluded."messageId", excluded."observedAt", excluded.preliminary, excluded."resultId")
-  `.execute(write.db);
+  `,
+  );
 };
 
 const apply = async (write, message, patient) => {
