@@ -25,9 +25,7 @@ const inputProps = (field, values, saved) => ({
 const RecordForm = ({ description, title, ...source }) => {
   const { form, values, saved, shown, edited, marked, clashes, rebase } =
     useRecordForm(description, source);
-  const patient = useRead(
-    recordQuery("patients", description.patientIdOf?.(values, saved)),
-  );
+  const patient = useRead(recordQuery("patients", values.patientId));
   const [answered, setAnswered] = useState(null);
   const error = form.error === answered ? null : form.error;
   const reload = useWrite(() => description.queryOf(saved.id).queryFn(), {
@@ -63,7 +61,11 @@ const RecordForm = ({ description, title, ...source }) => {
     );
 
   return (
-    <Screen title={title} patient={patient.data} footer={footer}>
+    <Screen
+      title={title}
+      patient={description.isPatient ? saved : patient.data}
+      footer={footer}
+    >
       {saved && (
         <RecordActions
           description={description}

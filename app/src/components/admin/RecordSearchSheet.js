@@ -1,5 +1,5 @@
-import { StyleSheet } from "react-native";
-import { colors } from "../../constant/theme";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { colors, space } from "../../constant/theme";
 import EmptyState from "../common/EmptyState";
 import QueryState from "../common/QueryState";
 import Sheet from "../common/Sheet";
@@ -10,35 +10,40 @@ import useSearch from "./useSearch";
 
 const RecordSearchSheet = ({ description, onPick, onClose }) => {
   const { query, box, text } = useSearch(description);
+  // A steady height keeps the search box still as results come and go.
+  const minHeight = useWindowDimensions().height * 0.6;
   const nothing = text
     ? `No ${description.noun} matches "${text}".`
     : `There are no ${description.noun}s yet. Add one in the Admin tab.`;
   return (
     <Sheet title={`Choose a ${description.noun}`} onClose={onClose}>
-      <TextField {...box} />
-      <QueryState query={query}>
-        {(records) =>
-          records.length === 0 ? (
-            <EmptyState icon="search-outline" text={nothing} />
-          ) : (
-            records.map((record) => (
-              <RecordCard
-                key={record.id}
-                description={description}
-                record={record}
-                style={styles.onWhite}
-                onPress={() => onPick(record)}
-              />
-            ))
-          )
-        }
-      </QueryState>
-      <MoreButton query={query} />
+      <TextField autoFocus {...box} />
+      <View style={[styles.results, { minHeight }]}>
+        <QueryState query={query}>
+          {(records) =>
+            records.length === 0 ? (
+              <EmptyState icon="search-outline" text={nothing} />
+            ) : (
+              records.map((record) => (
+                <RecordCard
+                  key={record.id}
+                  description={description}
+                  record={record}
+                  style={styles.onWhite}
+                  onPress={() => onPick(record)}
+                />
+              ))
+            )
+          }
+        </QueryState>
+        <MoreButton query={query} />
+      </View>
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
+  results: { gap: space.m },
   onWhite: { borderWidth: 1, borderColor: colors.divider },
 });
 

@@ -22,6 +22,9 @@ const PHRASES = {
   "doses.schedule": "scheduled doses",
   "escalation.change": "changed the escalation times",
   "images.open": "opened the images",
+  init: "set up the organisation",
+  "list.add": "added a patient to a list",
+  "list.remove": "took a patient off a list",
   "mar.read": "opened the medication record",
   "organisation.change": "changed the organisation",
   "organisation.create": "created the organisation",
@@ -29,6 +32,7 @@ const PHRASES = {
   "push.unregister": "turned off alerts on a device",
   "session.end": "signed out",
   "session.start": "signed in",
+  "specimen.miss": "recorded a specimen as not collected",
   "specimens.open": "opened the specimens",
 };
 
@@ -45,9 +49,11 @@ const IRREGULAR = {
   cancel: "cancelled",
   fulfil: "completed",
   give: "gave",
+  "handed-back": "handed back",
   hold: "held",
   overtake: "set aside",
   withdrawn: "withdrew",
+  redraw: "asked to redraw",
   withdraw: "withdrew",
 };
 

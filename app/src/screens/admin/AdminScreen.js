@@ -8,10 +8,12 @@ const SECTIONS = ["Ward", "Catalogue", "Reports", "Organisation"];
 
 const routesIn = (section) =>
   // Required on use, because that list holds this very screen.
-  require("../../navigation/routes").ROUTES.filter(
-    ({ adminMenu }) =>
-      adminMenu && (adminMenu.section ?? "Organisation") === section,
-  );
+  require("../../navigation/routes")
+    .ROUTES.filter(
+      ({ adminMenu }) =>
+        adminMenu && (adminMenu.section ?? "Organisation") === section,
+    )
+    .sort((a, b) => (b.adminMenu.leads ?? 0) - (a.adminMenu.leads ?? 0));
 
 const AdminScreen = () => (
   <Screen title="Admin">

@@ -23,6 +23,7 @@ export default describe({
   noun: "medication",
   searchBy: "name, strength or barcode",
   menu: {
+    leads: true,
     section: "Catalogue",
     title: "Medications",
     detail: "Products and their barcodes",

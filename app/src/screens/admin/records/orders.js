@@ -6,6 +6,7 @@ import MedOrderField from "../../../components/admin/MedOrderField";
 import OrderTextField from "../../../components/admin/OrderTextField";
 import RecordField from "../../../components/admin/RecordField";
 import TubeField from "../../../components/admin/TubeField";
+import { orderLine } from "../../../components/mar/doseWords";
 import { createRecord, replaceOrder } from "../../../services/recordService";
 import { serverNow } from "../../../services/serverClock";
 import { capitalise } from "../../../utils/options";
@@ -70,6 +71,7 @@ const MEDICATION_FIELDS = partOf("med", "medOrder", [
     label: "Hours between doses",
     type: "number",
     suggestions: FREQUENCIES,
+    toValue: (hours) => hours?.toString(),
     required: true,
     propsFor: ({ medOrder }) => ({
       hint: medOrder.prn ? "The shortest gap allowed." : "0 is one dose only.",
@@ -154,6 +156,7 @@ export default describe({
   searchBy: "order, patient or MRN",
   patientData: true,
   menu: {
+    leads: true,
     section: "Ward",
     title: "Orders",
     detail: "Place, replace and cancel",
@@ -166,10 +169,10 @@ export default describe({
     replacesId
       ? replaceOrder(replacesId, order)
       : createRecord("orders", order),
-  patientIdOf: ({ patientId }) => patientId,
   summarise: (order, { timeText }) => ({
     title: order.text,
     details: [
+      order.medOrder && orderLine(order.medOrder),
       order.patientName && `${order.patientName}, bed ${order.bed}`,
       `ordered ${timeText(order.orderedAt)}`,
     ],

@@ -19,6 +19,7 @@ export default describe({
   historyBy: "patientId",
   patientData: true,
   menu: {
+    leads: true,
     section: "Ward",
     title: "Patients",
     detail: "Admit, transfer and discharge",
@@ -32,7 +33,7 @@ export default describe({
     input.wristbandCode && (
       <PrintButtons kind="wristband" patientId={record.id} />
     ),
-  patientIdOf: (values, saved) => saved?.id,
+  isPatient: true,
   summarise: (patient, { unitName }) => ({
     title: patient.name,
     details: [

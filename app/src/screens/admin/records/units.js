@@ -7,6 +7,7 @@ import users from "./users";
 export default describe({
   noun: "unit",
   menu: {
+    leads: true,
     section: "Ward",
     title: "Units",
     detail: "Wards and their escalation contacts",

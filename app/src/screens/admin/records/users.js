@@ -11,6 +11,7 @@ export default describe({
   titleKey: "displayName",
   searchBy: "name or role",
   menu: {
+    leads: true,
     section: "Ward",
     title: "Users",
     detail: "Roles, units and badges",
@@ -22,8 +23,8 @@ export default describe({
     title: user.displayName,
     details: [
       capitalise(user.role),
-      user.authSubject,
       user.unitIds.map(unitName).join(", "),
+      `signs in as ${user.authSubject}`,
     ],
     badges: [
       !user.active && { text: "Cannot sign in", tone: "danger", icon: "ban" },
