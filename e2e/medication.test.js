@@ -63,7 +63,7 @@ journey(
     await phone.scan(patient.wristbandCode, { until: "Scan medication" });
     const packs = [
       [
-        "(01)00303780018016(17)390630(10)L42",
+        "(01)00303780018013(17)390630(10)L42",
         DATA_MATRIX,
         "Give 2 × 25 mg tablets, oral",
         "Metoprolol tartrate 50 mg",
@@ -100,7 +100,7 @@ journey(
     await phone.see("Overdue");
     await phone.shot("mar");
 
-    await phone.tap(/^Review Insulin glargine.*late/);
+    await phone.tap(/^Insulin glargine.*late/);
     await phone.shot("mar-review");
     await phone.tap("Scan to give this dose");
     await phone.scan(patient.wristbandCode, { until: "Scan medication" });

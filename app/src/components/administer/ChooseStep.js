@@ -19,7 +19,6 @@ const ChooseStep = ({ flow }) => {
         <DoseCard
           key={target.medOrderId}
           {...givingOf(mar, target, clock)}
-          verb="Give"
           onPress={() => act("doseChosen", { target })}
         />
       ))}

@@ -41,7 +41,7 @@ const timeOf = (order, dose) => {
 };
 
 /** One dose, or an order without one. `children` are its controls. */
-const DoseCard = ({ mar, order, dose, verb = "Review", onPress, children }) => {
+const DoseCard = ({ mar, order, dose, onPress, children }) => {
   const { now, timeText } = useWardClock();
   const isRecorded = dose && dose.status !== "due";
   const time = timeOf(order, dose);
@@ -53,12 +53,6 @@ const DoseCard = ({ mar, order, dose, verb = "Review", onPress, children }) => {
       badge("Entered in error", "neutral", "arrow-undo"),
   ].filter(Boolean);
   const line = isRecorded ? recordedLine(order, dose) : orderLine(order);
-  const spoken = [
-    order.medication.name,
-    time && timeText(time),
-    line,
-    ...badges.map(({ text }) => text),
-  ];
 
   return (
     <Card
@@ -70,7 +64,6 @@ const DoseCard = ({ mar, order, dose, verb = "Review", onPress, children }) => {
     >
       <Pressable
         role={onPress && "button"}
-        aria-label={onPress && `${verb} ${spoken.filter(Boolean).join(", ")}`}
         disabled={!onPress}
         onPress={onPress}
         style={({ pressed }) => [styles.summary, pressed && pressedStyle]}
