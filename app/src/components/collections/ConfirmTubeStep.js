@@ -9,6 +9,7 @@ import { CONNECTION_NEEDED, useConnection } from "../../services/connection";
 import { collectSpecimen } from "../../services/specimenService";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import CautionPanel from "../common/CautionPanel";
 import ErrorNotice from "../common/ErrorNotice";
 import FormField from "../common/FormField";
 import Notice from "../common/Notice";
@@ -115,9 +116,7 @@ const ConfirmTubeStep = ({ draw, frame }) => {
         selectTextOnFocus
         required
       />
-      {cautions.map(({ caution, message }) => (
-        <Notice key={caution} tone="warning" text={message} />
-      ))}
+      <CautionPanel cautions={cautions} />
       {cautions.length > 0 && (
         <FormField control={control} name="note" label="Note" required />
       )}

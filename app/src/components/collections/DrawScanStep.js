@@ -4,6 +4,7 @@ import { openScreen } from "../../navigation/navigationRef";
 import { useConnection } from "../../services/connection";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import CautionPanel from "../common/CautionPanel";
 import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import Section from "../common/Section";
@@ -80,9 +81,7 @@ const DrawScanStep = ({ draw, frame, sheets }) => {
         <Notice text="The wristband scan has expired. Scan it again." />
       )}
       {advice && <Notice tone="warning" text={advice} />}
-      {cautions.map(({ caution, message }) => (
-        <Notice key={caution} tone="warning" text={message} />
-      ))}
+      <CautionPanel cautions={cautions} />
       {inViewOrder(plan).map((one) =>
         card(one, { position: plan.draw.indexOf(one) + 1 }),
       )}

@@ -1,18 +1,17 @@
-import { StyleSheet } from "react-native";
+import { memo } from "react";
 import { ms } from "@bedside/rules/time";
-import { colors } from "../../constant/theme";
 import useWardClock from "../../hooks/useWardClock";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import PatientDetails from "../common/PatientDetails";
-import Row from "../common/Row";
+import NameAndBed from "../patients/NameAndBed";
 import BadgeRow from "./BadgeRow";
 import TubeCounts from "./TubeCounts";
 import { dueBadges } from "./dueBadges";
 import { countTubes, needsRedraw } from "./worklist";
 
 /** One patient's waiting tubes. `visit` is a colleague who is at this bedside. */
-const WorklistCard = ({ patient, tubeOf, unitName, visit, onPress }) => {
+const WorklistCard = ({ patient, tubeOf, unitName, visit, onOpen }) => {
   const clock = useWardClock();
   const pending = patient.specimens.filter(
     ({ status }) => status === "pending",
@@ -42,15 +41,8 @@ const WorklistCard = ({ patient, tubeOf, unitName, visit, onPress }) => {
     patient.specimens.map(({ test }) => test).join(", "),
   ];
   return (
-    <Card tone={urgent ? "danger" : undefined} onPress={onPress}>
-      <Row spread>
-        <AppText variant="heading" style={styles.name}>
-          {patient.name}
-        </AppText>
-        <AppText variant="heading" color={colors.action} style={styles.bed}>
-          {patient.bed}
-        </AppText>
-      </Row>
+    <Card tone={urgent ? "danger" : undefined} onPress={() => onOpen(patient)}>
+      <NameAndBed patient={patient} />
       <PatientDetails patient={patient} withMrn />
       {pending.length > 0 && (
         <TubeCounts counts={countTubes(pending, tubeOf)} />
@@ -63,9 +55,4 @@ const WorklistCard = ({ patient, tubeOf, unitName, visit, onPress }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  name: { flex: 1 },
-  bed: { maxWidth: "40%", textAlign: "right" },
-});
-
-export default WorklistCard;
+export default memo(WorklistCard);

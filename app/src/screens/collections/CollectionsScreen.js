@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { tubeFinder } from "@bedside/rules/tubes";
 import TubesToBring from "../../components/collections/TubesToBring";
 import WorklistCard from "../../components/collections/WorklistCard";
@@ -50,11 +50,14 @@ const CollectionsScreen = ({ navigation }) => {
   );
   const scanned = useNextPatient(navigation.navigate);
 
-  const open = (patient) =>
-    navigation.navigate(
-      collects && hasPending(patient) ? "Collect" : "Specimens",
-      { patientId: patient.id },
-    );
+  const open = useCallback(
+    (patient) =>
+      navigation.navigate(
+        collects && hasPending(patient) ? "Collect" : "Specimens",
+        { patientId: patient.id },
+      ),
+    [navigation, collects],
+  );
   const scanAction = {
     icon: "barcode-outline",
     label: "Scan a wristband",
@@ -123,7 +126,7 @@ const CollectionsScreen = ({ navigation }) => {
               (visit) =>
                 visit.patientId === patient.id && visit.userId !== user.id,
             )}
-            onPress={() => open(patient)}
+            onOpen={open}
           />
         )}
       />
