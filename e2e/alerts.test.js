@@ -75,6 +75,11 @@ journey(
     await phone.shot("critical-banner");
     await desk.see("Reached 2 of 2 people");
     await desk.shot("critical-result-admin");
+    await desk.tap("Send to a clinician");
+    await desk.see("Reachable");
+    await desk.shot("critical-send");
+    await desk.tap(/Colm Cosigner/);
+    await desk.see(/Sent to Colm Cosigner/);
     await colleague.tap(/^Alerts/, "tab");
     await colleague.see("Critical result: Potassium 6.4 mmol/L");
     await colleague.shot("alerts-feed");
@@ -113,9 +118,11 @@ journey(
 );
 
 journey(
-  "a phone says when its line is down, and catches up without losing a form",
+  "a phone says when its line is down, and a new alert loses no form",
   async (openPhone) => {
-    const phone = await openPhone(server, nurse);
+    const phone = await openPhone(server, nurse, {
+      viewport: { width: 320, height: 568 },
+    });
     await phone.tap("Profile", "tab");
     await phone.see("This device is receiving alerts");
     await phone.shot("notification-settings");
@@ -125,11 +132,14 @@ journey(
     });
     await phone.tap(/Critical result, bed 4W-12/);
     await phone.tap("I'll take this");
+    await phone.see("You took it");
+    await phone.shot("critical-owned-small");
     await phone.tap("Close result");
     await phone.type("Who was told", "Dr Half-Typed");
 
     await server.setConditions({ offline: true });
     await phone.see("You are not receiving alerts");
+    await phone.shot("not-receiving-small");
     await server.setConditions({});
     await ward.enterResult(patient);
     await phone.tap(BANNER);

@@ -8,7 +8,7 @@ import { setPushChannel } from "../src/services/alertLine";
 import { signOut } from "../src/services/authService";
 import { createLocalChannel } from "../src/services/push/localChannel";
 import { createSocketChannel } from "../src/services/push/socketChannel";
-import { useSession } from "../src/services/session";
+import { lock } from "../src/services/session";
 import {
   createWard,
   openApp,
@@ -86,17 +86,28 @@ test("a critical result gives an alert and a push, and is taken and closed", asy
 
 test("a locked phone still rings, and its notification opens the result after sign-in", async () => {
   await openAsNurse();
-  await act(() => useSession.setState({ token: null }));
-  await ward.enterResult(patient, { value: ">200", refHigh: 100 });
+  await act(lock);
+  const { id } = await ward.enterResult(patient, {
+    value: ">200",
+    refHigh: 100,
+  });
   await untilNotified();
+  await see("Sign in to see it");
   await act(() => tray.press("critical"));
   expect(screen.queryByText(">200")).toBeNull();
-  await signInAs(ward.nurse.subject).catch(() => {});
+  await type("User name", ward.nurse.subject);
+  await tap("Sign in");
   await see(">200");
   await see("Critical high");
 
-  await act(signOut);
+  await tap("I'll take this");
+  await see("You took it");
+
+  // The phone's next user ends the registration, and what was owned needs someone again.
+  await act(lock);
+  await signInAs(ward.phlebotomist.subject);
   await untilCovered(false);
+  expect((await ward.admin.get(`/critical-results/${id}`)).status).toBe("open");
 });
 
 test("with the screen off, Android keeps listening and iOS counts as unreached", async () => {

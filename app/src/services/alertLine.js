@@ -174,4 +174,3 @@ export const endAlerts = async () => {
 setPushChannel(createSocketChannel());
 notifier.onNotificationTap((tappedId) => setState({ tappedId }));
 AppState.addEventListener("change", listen);
-useSession.subscribe(({ me }, before) => before.me && !me && endAlerts());

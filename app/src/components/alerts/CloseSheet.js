@@ -2,6 +2,7 @@ import { closingForm } from "@bedside/rules/forms/result";
 import { resultText } from "@bedside/rules/resultFlags";
 import { actOnCriticals } from "../../services/resultService";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import AppText from "../common/AppText";
 import Button from "../common/Button";
 import ErrorNotice from "../common/ErrorNotice";
 import FormField from "../common/FormField";
@@ -42,6 +43,9 @@ const CloseSheet = ({ results, open, onClose }) => {
         </>
       }
     >
+      <AppText variant="secondary">
+        {first.patient.name} · Bed {first.patient.bed}
+      </AppText>
       {others.length > 0 && (
         <FormField
           control={control}
