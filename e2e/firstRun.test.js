@@ -274,6 +274,7 @@ journey(
     await admin.see(
       "Local Clinician was stopped: Medication does not match order.",
     );
+    await admin.see("Scanned medication: hydrOXYzine 25 mg tablet");
     await admin.shot("admin-refusals");
     await admin.tap("Back");
 

@@ -18,6 +18,7 @@ const RecordCard = ({ description, record, onPress, style }) => {
       <AppText variant="strong" numberOfLines={3}>
         {summary.title}
       </AppText>
+      {summary.subtitle ? <AppText>{summary.subtitle}</AppText> : null}
       {detail ? <AppText variant="secondary">{detail}</AppText> : null}
       {badges.length > 0 && (
         <Row wrap gap={6}>

@@ -53,7 +53,7 @@ const Report = ({ name, title, summary, renderRow }) => {
           header={
             <>
               <AppText variant="secondary">
-                From {timeText(report.from)} to {timeText(report.to)}
+                Since {timeText(report.from)}, as of {timeText(report.to)}
               </AppText>
               {summary?.(report)}
             </>

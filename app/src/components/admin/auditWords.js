@@ -73,6 +73,9 @@ export const deedText = ({ action, detail }) => {
   }
   if (action === "patient.change")
     return `${patientMove(detail ?? {})} a patient`;
+  if (detail?.pdfFileId) {
+    return `${detail.pdfFileId.to ? "attached" : "removed"} a protocol's PDF`;
+  }
   if (PHRASES[action]) return PHRASES[action];
   const [subject, verb = "record"] = action.split(".");
   const noun = SUBJECTS[subject] ?? keyWords(subject);

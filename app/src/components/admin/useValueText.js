@@ -3,7 +3,7 @@ import useMe from "../../hooks/useMe";
 import useWardClock from "../../hooks/useWardClock";
 import { valueText } from "../../utils/valueText";
 
-const isId = (value) => id.safeParse(value).success;
+export const isId = (value) => id.safeParse(value).success;
 
 /** Puts a record's value into words, naming the unit that an id stands for. */
 const useValueText = () => {

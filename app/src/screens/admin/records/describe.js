@@ -9,7 +9,7 @@ import { capitalise } from "../../../utils/options";
  * Completes the one description that a record's list, search, picker and form are drawn from.
  *
  * - `form` and `changes` are the schemas of its POST and PATCH.
- * - `summarise(record, {unitName, timeText})` gives its card: `{title, details, badges}`.
+ * - `summarise(record, {unitName, timeText})` gives its card: `{title, subtitle, details, badges}`.
  * - `fields` are FormField props, with where needed `when(values, saved)`,
  *   `propsFor(values, saved)`, and `toValue` and `toInput` between record and input.
  * - Optional: `blank()` starts a new one, `Actions` go above a saved one, `attach(record, values)`

@@ -171,8 +171,8 @@ export default describe({
       : createRecord("orders", order),
   summarise: (order, { timeText }) => ({
     title: order.text,
+    subtitle: order.medOrder && orderLine(order.medOrder),
     details: [
-      order.medOrder && orderLine(order.medOrder),
       order.patientName && `${order.patientName}, bed ${order.bed}`,
       `ordered ${timeText(order.orderedAt)}`,
     ],
