@@ -107,6 +107,20 @@ test("an order cancelled at the bedside is refused, and so is its label afterwar
   expect(await see("This order was cancelled.")).toBeOnTheScreen();
 });
 
+test("what a colleague does meanwhile is said, and their tube's label is refused", async () => {
+  await reachBedside();
+  await ward.admin.post(`/orders/${lavender.orderId}/cancel`, { reason: "x" });
+  await ward.nurse.post(`/specimen-orders/${blue.id}/collect`, {
+    ...blue,
+    wristbandCode: patient.wristbandCode,
+  });
+  await see("Blood count was cancelled. Do not draw it.");
+  await see(/^INR was already collected by Nora Nurse/);
+  expect(screen.queryByText("1 tube collected.")).toBeNull();
+  await scan(blue.labelCode);
+  expect(await see(/^Already collected by Nora Nurse, /)).toBeOnTheScreen();
+});
+
 test("the wristband scan is lost on leaving the patient, and after 10 minutes", async () => {
   await reachBedside();
   await tap("Labels and history");

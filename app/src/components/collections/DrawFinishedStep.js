@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { sameCode } from "@bedside/rules/scannedText";
 import { countText } from "../../screens/admin/records/describe";
+import useMe from "../../hooks/useMe";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import ErrorNotice from "../common/ErrorNotice";
@@ -8,6 +9,7 @@ import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import Section from "../common/Section";
 import Scanner from "../scanner/Scanner";
+import DrawChanges from "./DrawChanges";
 import DrawNotes from "./DrawNotes";
 import TubeSummary from "./TubeSummary";
 import useNextPatient from "./useNextPatient";
@@ -16,11 +18,21 @@ import { needsRedraw } from "./worklist";
 /** The end of a visit. The scanner stays on, so that the next patient takes no tap. */
 const DrawFinishedStep = ({ draw, frame, sheets }) => {
   const navigation = useNavigation();
-  const { patient, plan, tubes } = draw;
+  const { user } = useMe();
+  const { patient, plan, tubes, wristband, justDrawn } = draw;
   const next = useNextPatient(navigation.replace);
-  const collected = plan.draw.filter(({ status }) => status === "collected");
+  const collected = plan.draw.filter(
+    ({ collectedBy }) => collectedBy === user.id,
+  );
   const missed = tubes.filter(needsRedraw);
-  const ownCodes = [patient.wristbandCode, ...tubes.map((t) => t.labelCode)];
+  const stillInView = (code) =>
+    [patient.wristbandCode, justDrawn?.code].some(
+      (own) => own && sameCode(code, own),
+    );
+  const route = (read) =>
+    wristband && tubes.some(({ labelCode }) => sameCode(read.code, labelCode))
+      ? draw.scan(read)
+      : next.run(read);
 
   return (
     <Screen
@@ -32,13 +44,14 @@ const DrawFinishedStep = ({ draw, frame, sheets }) => {
           subject="wristband"
           prompt="Scan the next patient's wristband"
           paused={next.busy || Boolean(sheets.open)}
-          ignore={(code) => ownCodes.some((own) => sameCode(code, own))}
-          onScan={next.run}
+          ignore={stillInView}
+          onScan={route}
         />
       }
       footer={<Button title="Done" onPress={navigation.goBack} />}
     >
       <ErrorNotice error={next.error} />
+      <DrawChanges draw={draw} />
       {plan.draw.length === 0 && (
         <Notice text="This patient has no pending tubes." />
       )}

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { collectionCautions } from "@bedside/rules/collectionChecks";
 import { orderOfDrawAdvice } from "@bedside/rules/orderOfDraw";
 import { openScreen } from "../../navigation/navigationRef";
@@ -9,6 +10,7 @@ import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import Section from "../common/Section";
 import Scanner from "../scanner/Scanner";
+import DrawChanges from "./DrawChanges";
 import OfflineNotice from "./OfflineNotice";
 import TubeSummary from "./TubeSummary";
 
@@ -20,16 +22,20 @@ const titleOf = ({ wristband, plan, tube }) => {
     : "Scan tube";
 };
 
-/** Keeps the next tube in view: of the finished ones, only the last stays above it. */
-const inViewOrder = ({ draw, waiting }) => {
+const ROOMY_HEIGHT = 720;
+
+/** Keeps the next tube in view: only the last finished one stays above it, if there is room. */
+const inViewOrder = ({ draw, waiting }, roomy) => {
   const finished = draw.filter((tube) => !waiting.includes(tube));
-  return [...finished.slice(-1), ...waiting, ...finished.slice(0, -1)];
+  const above = roomy ? finished.splice(-1) : [];
+  return [...above, ...waiting, ...finished];
 };
 
 /** The wristband, and then each label. One scanner serves both, so it knows what it has just seen. */
 const DrawScanStep = ({ draw, frame, sheets }) => {
   const { patient, plan, tube, wristband } = draw;
   const online = useConnection((connection) => connection.online);
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const advice = orderOfDrawAdvice(tube, plan.waiting);
   // Said before the needle goes in, and again when the tube is confirmed.
   const cautions = collectionCautions(draw.facts, tube);
@@ -80,9 +86,10 @@ const DrawScanStep = ({ draw, frame, sheets }) => {
       {draw.left && (
         <Notice text="The wristband scan has expired. Scan it again." />
       )}
+      <DrawChanges draw={draw} />
       {advice && <Notice tone="warning" text={advice} />}
       <CautionPanel cautions={cautions} />
-      {inViewOrder(plan).map((one) =>
+      {inViewOrder(plan, roomy).map((one) =>
         card(one, { position: plan.draw.indexOf(one) + 1 }),
       )}
       {plan.later.length > 0 && (

@@ -41,11 +41,11 @@ const useDraw = (chart, arrivalScan) => {
   const { patient, tubes, tubeOf } = chart;
   const client = useQueryClient();
   const { now, timeZone } = useWardClock();
-  const [since] = useState(() => startOfVisit(tubes));
+  const [tubesAtStart] = useState(tubes);
   const [state, dispatch] = useReducer(drawReducer, NEW_DRAW);
   const visiting = useRef(false);
 
-  const plan = planDraw(tubes, since, now);
+  const plan = planDraw(tubes, startOfVisit(tubesAtStart), now);
   const chosen = tubes.find(({ labelCode }) => labelCode === state.chosen);
   // A scanned tube stays in hand even if it is cancelled meanwhile, so that its refusal is seen.
   const tube =
@@ -90,13 +90,13 @@ const useDraw = (chart, arrivalScan) => {
     // The label of a finished tube is judged as that tube, to say what became of it.
     const finished =
       labelOwner && labelOwner.status !== "pending" && !labelOwner.replacedAt;
-    const judged = finished ? labelOwner : tube;
+    const judged = finished || !tube ? labelOwner : tube;
     const body = scansBody(state.wristband, label);
     const [failed] = collectionFailures(
       { ...facts, tube: judged, labelOwner },
       body,
     );
-    if (!failed) return takeLabel(label, tube);
+    if (!failed) return takeLabel(label, judged);
     refuseScan(failed, () => checkScans(judged.id, body), {
       label,
       labelOwner,
@@ -115,8 +115,9 @@ const useDraw = (chart, arrivalScan) => {
     if (!lingering) scanLabel(read);
   };
 
-  const collected = ({ status, labelCode, recordedAt, collectedAt }) => {
-    const outcome = { status, recordedAt, collectedAt };
+  const collected = ({ labelCode, ...saved }) => {
+    const { status, recordedAt, collectedAt, collectedBy } = saved;
+    const outcome = { status, recordedAt, collectedAt, collectedBy };
     client.setQueryData(patientSpecimensQuery(patient.id).queryKey, (data) => ({
       ...data,
       specimens: data.specimens.map((test) =>
@@ -150,6 +151,13 @@ const useDraw = (chart, arrivalScan) => {
 
   return {
     ...{ ...state, ...chart, plan, tube, facts },
+    cancelled: tubes.filter(
+      ({ status, labelCode }) =>
+        status === "cancelled" &&
+        tubesAtStart.some(
+          (was) => was.labelCode === labelCode && was.status === "pending",
+        ),
+    ),
     step: stepOf(state, tube),
     scans: () => scansBody(state.wristband, state.label),
     ...{ scan, takeLabel, collected, refuse },
