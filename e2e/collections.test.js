@@ -82,6 +82,23 @@ journey(
 );
 
 journey(
+  "a long worklist mounts few rows, even after it was out of sight",
+  async (openPhone) => {
+    const ward = await createWard(server);
+    for (let count = 0; count < 40; count++)
+      await admitWithTubes(ward, {}, [{}]);
+    const phone = await openPhone(server, ward.phlebotomist);
+    await phone.control(/OKAFOR.*B1(?!\d)/).click();
+    await phone.see("Scan the wristband");
+    await phone.tap(/^Back$/);
+    await phone.tap("Profile", "tab");
+    await phone.tap("Collections", "tab");
+    await phone.see("Bring 40 tubes");
+    assert.ok((await phone.text("OKAFOR, Ruth").count()) < 25);
+  },
+);
+
+journey(
   "a wrong label is refused, and a label that we print collects",
   async (openPhone) => {
     const ward = await createWard(server);

@@ -21,16 +21,18 @@ export const pageOf = (item) =>
 export const wholeList = (items) => ({ items, next: null });
 
 /**
- * Runs a query as one page, sorted by the `by` columns of `table` and then by id.
+ * Runs a query as one page, sorted by the `byName` column of `table` in any letter case,
+ * then by its `by` columns, then by id.
  * The cursor is only the last row's id, so no name ever rides in a URL.
  */
 export const readPage = async (
   query,
   { cursor, limit },
-  { table, by = [], descending = false },
+  { table, byName, by = [], descending = false },
 ) => {
-  const columns = [...by, "id"].map((column) => `${table}.${column}`);
-  const sortKey = sql.join(columns.map((column) => sql.ref(column)));
+  const columns = [...by, "id"].map((column) => sql.ref(`${table}.${column}`));
+  if (byName) columns.unshift(sql`lower(${sql.ref(`${table}.${byName}`)})`);
+  const sortKey = sql.join(columns);
   let page = query.limit(limit + 1);
   for (const column of columns) {
     page = page.orderBy(column, descending ? "desc" : "asc");

@@ -36,7 +36,7 @@ export const recordRoutes = ({
     const rows = ownRows(context, table)
       .selectAll()
       .where(holdsWords(searchIn, typed));
-    const page = await readPage(rows, paging, { table, by: [searchIn[0]] });
+    const page = await readPage(rows, paging, { table, byName: searchIn[0] });
     return { ...page, items: page.items.map(present) };
   };
   const load = async (context) => {

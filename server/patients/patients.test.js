@@ -104,6 +104,8 @@ describe("patients", () => {
       );
     assert.deepEqual(await found("wim, zyl"), [id]);
     assert.deepEqual(await found("%"), []);
+    const lowerCase = await admit({ name: "de Zylva, Ana" });
+    assert.deepEqual(await found("zyl"), [lowerCase.id, id]);
   });
 });
 

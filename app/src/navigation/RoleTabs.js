@@ -1,18 +1,16 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Platform } from "react-native";
 import useMe from "../hooks/useMe";
 import TabBar from "./TabBar";
+import { backgroundStyle } from "./backgroundStyle";
 import { routesFor } from "./routes";
 import { TAB_ICONS, firstTab } from "./tabs";
 
 const Tabs = createBottomTabNavigator();
 
-const screenOptions = ({ navigation, route }) => {
-  const { routes, index } = navigation.getState();
-  // In a browser, a tab in the background would still take the keyboard's focus.
-  const hidden = Platform.OS === "web" && routes[index].key !== route.key;
-  return { headerShown: false, sceneStyle: hidden && { display: "none" } };
-};
+const screenOptions = (screen) => ({
+  headerShown: false,
+  sceneStyle: backgroundStyle(screen),
+});
 
 const RoleTabs = () => {
   const { role } = useMe().user;

@@ -4,14 +4,19 @@ import AlertListener from "../components/alerts/AlertListener";
 import useMe from "../hooks/useMe";
 import { protectScreen } from "../services/screenPrivacy";
 import RoleTabs from "./RoleTabs";
+import { IN_BROWSER, backgroundStyle } from "./backgroundStyle";
 import { navigationRef } from "./navigationRef";
 import { ROUTES, routesFor } from "./routes";
 import { TAB_ICONS } from "./tabs";
 
 const Stack = createStackNavigator();
 
-// Without the flex, the web build would draw every row of a list.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const screenOptions = (screen) => ({
+  headerShown: false,
+  // Without the flex, the web build would draw every row of a list.
+  cardStyle: [{ flex: 1 }, backgroundStyle(screen)],
+  ...(IN_BROWSER && { detachPreviousScreen: false }),
+});
 
 const protectCurrentScreen = () => {
   const current = navigationRef.getCurrentRoute()?.name;
@@ -30,7 +35,7 @@ const RootStack = () => {
       onReady={protectCurrentScreen}
       onStateChange={protectCurrentScreen}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
         {routesFor(role)
           .filter(({ name }) => !(name in TAB_ICONS))

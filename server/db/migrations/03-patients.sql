@@ -18,7 +18,7 @@ create table patients (
   constraint "patients: wristbandCode" unique ("orgId", "wristbandCode")
 );
 create index on patients ("unitId") where status = 'admitted';
-create index on patients ("orgId", name, id);
+create index on patients ("orgId", lower(name), id);
 
 create table orders (
   id uuid primary key,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { sameCode } from "@bedside/rules/scannedText";
-import { countText } from "../../screens/admin/records/describe";
+import { countText } from "../../utils/countText";
 import useMe from "../../hooks/useMe";
 import Button from "../common/Button";
 import Card from "../common/Card";

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { countText } from "../../screens/admin/records/describe";
+import { countText } from "../../utils/countText";
 import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Card from "../common/Card";

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, space } from "../../constant/theme";
 import AlertBanner from "../alerts/AlertBanner";
+import UnsentBanner from "../drafts/UnsentBanner";
 import CacheBanner from "./CacheBanner";
 import PatientBanner from "./PatientBanner";
 import QueryState, { usableData } from "./QueryState";
@@ -59,6 +60,7 @@ const Screen = ({
         onBack={onBack ?? (inTab ? undefined : navigation.goBack)}
       />
       <AlertBanner />
+      <UnsentBanner />
       {patient && (
         <PatientBanner
           patient={patient}

@@ -1,11 +1,9 @@
-import { StyleSheet } from "react-native";
-import { colors } from "../../constant/theme";
-import AppText from "../common/AppText";
 import Badge from "../common/Badge";
 import Card from "../common/Card";
 import PatientDetails from "../common/PatientDetails";
 import ResusBadge from "../common/ResusBadge";
 import Row from "../common/Row";
+import NameAndBed from "./NameAndBed";
 
 const PatientCard = ({ patient, similarName, onPress }) => {
   const { hasCritical, dueCount, overdueCount } = patient;
@@ -13,14 +11,7 @@ const PatientCard = ({ patient, similarName, onPress }) => {
   const onTimeCount = dueCount - overdueCount;
   return (
     <Card tone={hasCritical ? "danger" : undefined} onPress={onPress}>
-      <Row spread>
-        <AppText variant="heading" style={styles.name}>
-          {patient.name}
-        </AppText>
-        <AppText variant="heading" color={colors.action} style={styles.bed}>
-          {patient.bed}
-        </AppText>
-      </Row>
+      <NameAndBed patient={patient} />
       <PatientDetails patient={patient} />
       <Row wrap gap={6}>
         {discharged && <Badge text="Discharged" tone="danger" icon="exit" />}
@@ -39,10 +30,5 @@ const PatientCard = ({ patient, similarName, onPress }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  name: { flex: 1 },
-  bed: { maxWidth: "40%", textAlign: "right" },
-});
 
 export default PatientCard;

@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { colors, radius, space } from "../../constant/theme";
 import { buzzAccepted } from "../../services/feedback";
+import { noteActivity } from "../../services/idleLock";
 import { serverNow } from "../../services/serverClock";
 import { useSession } from "../../services/session";
 import AppText from "../common/AppText";
@@ -42,6 +43,7 @@ const Scanner = ({
 
   const deliver = (code, typedReason) => {
     setSheet(null);
+    noteActivity();
     buzzAccepted();
     onScan({ code, at: serverNow(), ...(typedReason && { typedReason }) });
   };

@@ -30,7 +30,4 @@ export const describe = ({ noun, topic = `${noun}s`, ...particulars }) => ({
   ...particulars,
 });
 
-export const countText = (count, noun) =>
-  `${count} ${noun}${count === 1 ? "" : "s"}`;
-
 export const onceSaved = (values, saved) => Boolean(saved);

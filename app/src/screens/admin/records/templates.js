@@ -6,7 +6,8 @@ import {
 import QuestionsField from "../../../components/admin/QuestionsField";
 import { LINES } from "../../../components/admin/formValues";
 import { capitalise, wordOptions } from "../../../utils/options";
-import { countText, describe } from "./describe";
+import { countText } from "../../../utils/countText";
+import { describe } from "./describe";
 
 export default describe({
   noun: "template",

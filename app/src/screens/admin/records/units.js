@@ -1,7 +1,8 @@
 import { unitChanges, unitForm } from "@bedside/rules/forms/records";
 import RecordField from "../../../components/admin/RecordField";
 import { LINES } from "../../../components/admin/formValues";
-import { countText, describe } from "./describe";
+import { countText } from "../../../utils/countText";
+import { describe } from "./describe";
 import users from "./users";
 
 export default describe({
