@@ -113,7 +113,13 @@ test("a body that is malformed, too deep or too large is refused", async () => {
 });
 
 test("an unknown id or route is not found", async () => {
-  for (const path of ["/patients/nope", `/patients/${randomUUID()}`, "/nope"]) {
+  const demoOnly = "/demo/codes.json";
+  for (const path of [
+    "/patients/nope",
+    `/patients/${randomUUID()}`,
+    "/nope",
+    demoOnly,
+  ]) {
     assert.equal((await admin.refused("GET", path)).check, "not-found");
   }
 });
