@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { after } from "node:test";
 import { connectFeed } from "../server/feed/mllp/client.js";
 import { adt, person } from "./hl7.js";
@@ -34,5 +35,27 @@ export const feedWard = async (settings) => {
     await send(adt("A01", who, `${unitCode}^12^A`, more));
     return { ...who, id: (await chartOf(who)).id };
   };
-  return { ...ward, server, port, feed, unitCode, send, chartOf, admitByFeed };
+  const applied = async (text) => assert.match(await send(text), /^applied/);
+  const held = async (text, problem) => {
+    const outcome = await send(text);
+    assert.match(outcome, /^held/);
+    assert.match(outcome, problem);
+    return (await admin.get("/feed/messages?limit=200")).items.at(-1);
+  };
+  const replay = async ({ id }) =>
+    (await admin.post(`/feed/messages/${id}/replay`)).items;
+  const alertsOf = async (user, { id }, kind) =>
+    (await user.get("/alerts")).items.filter(
+      (alert) =>
+        [alert.patientId, alert.refId].includes(id) && alert.kind === kind,
+    );
+  const missingFrom = async (who) =>
+    (await chartOf(who)).heldMessages.flatMap(({ missing }) => missing);
+  const medOrdersOf = async (who) =>
+    (await chartOf(who)).orders.map(({ medOrder }) => medOrder);
+  return {
+    ...ward,
+    ...{ server, port, feed, unitCode, send, chartOf, admitByFeed },
+    ...{ applied, held, replay, alertsOf, missingFrom, medOrdersOf },
+  };
 };
