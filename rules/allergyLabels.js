@@ -1,16 +1,10 @@
-import { substancesIn } from "./drugs/substances.js";
-import { nameWords } from "./names.js";
+import { readAllergy, saysNoAllergies } from "./drugs/allergyEntry.js";
 
-const NO_ALLERGIES =
-  /^(nkda|nka|nkma|none|nil|(none|nil)known|no(known)?(drug|medication)?allerg(y|ies))+$/;
-
-export const saysNoAllergies = (entry) =>
-  NO_ALLERGIES.test(nameWords(entry).join(""));
+export { saysNoAllergies };
 
 /** True if the table knows every substance that the entry lists, its reaction aside. */
 const isChecked = (entry) => {
-  const [listed] = entry.replace(/\(.*?\)/g, " ").split(/\s[-–—]\s/);
-  const { parts } = substancesIn([listed]);
+  const { parts } = readAllergy(entry).lists;
   return (
     parts.some(({ isKnown }) => isKnown) &&
     parts.every(({ isKnown, name }) => isKnown || name.length === 0)

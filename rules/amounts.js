@@ -1,5 +1,6 @@
 import Big from "big.js";
 import { readDecimal } from "./decimal.js";
+import { substancesIn } from "./drugs/substances.js";
 import { failure } from "./refusals.js";
 
 // [how it is written, what it measures, its size, how it may be typed]
@@ -81,6 +82,9 @@ const readStrength = (strength) => {
     : null;
 };
 
+const isInsulin = ({ name, ingredients = [], classes = [] }) =>
+  substancesIn([name, ...ingredients, ...classes]).classes.includes("insulins");
+
 const countOfPieces = (count, strength, medication) => {
   const words = `${medication.strength} ${medication.name}`;
   const form = words.match(SOLID_FORM)?.[1];
@@ -110,7 +114,7 @@ export const measureOut = (amount, doseUnit, medication) => {
   if (!strength.millilitres)
     return countOfPieces(wanted.div(strength.amount), strength, medication);
   // Insulin is drawn up in units: a volume invites the wrong syringe.
-  if (/insulin/i.test(medication.name)) return null;
+  if (isInsulin(medication)) return null;
   const volume = wanted.times(strength.millilitres).div(strength.amount);
   return volume.round(3).eq(volume) ? { text: amountText(volume, "mL") } : null;
 };

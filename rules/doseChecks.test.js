@@ -218,7 +218,8 @@ table(
       .join(),
   [
     ["d10", { items: [slot(-710), slot(10), slot(730)] }],
-    ["d-400", { items: [slot(-400), slot(320)] }],
+    ["d-300", { items: [slot(-300), slot(420)] }],
+    ["d-400,d320", { items: [slot(-400), slot(320)] }],
     ["d-10", { items: [slot(-730), given(-10), slot(710)] }],
     ["d30", { items: [given(-30), slot(30)] }],
     ["d40", { items: [given(-20), slot(40)] }],

@@ -13,10 +13,10 @@ export const DRUG_CLASSES = {
     stem: /cilin$/,
     crossReacts: true,
     related: ["cephalosporins", "carbapenems"],
-    members: `amoxicillin, amox, amoxil, trimox, moxatag; ampicillin, principen, omnipen, penbritin;
+    members: `amoxicillin, amox, amoxil, trimox, moxatag, larotid, wymox, polymox; ampicillin, principen, omnipen, penbritin;
       benzylpenicillin, penicillin g, pen g, bicillin, pfizerpen, crystapen, benpen, permapen;
-      phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pen vee, veetids;
-      flucloxacillin, floxacillin, fluclox, floxapen; dicloxacillin, diclox, dynapen; cloxacillin;
+      phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pen vee, veetids, pentids, betapen;
+      flucloxacillin, floxacillin, fluclox, floxapen; dicloxacillin, diclox, dynapen, dycill; cloxacillin;
       nafcillin, unipen, nallpen; oxacillin, bactocill; piperacillin, pipracil; ticarcillin, ticar;
       carbenicillin, geocillin; pivmecillinam, mecillinam, amdinocillin, selexid, pivya; temocillin`,
   },
@@ -25,10 +25,10 @@ export const DRUG_CLASSES = {
     // Not "cephalgia" or "cephalic", which describe reactions.
     stem: /^cef(?!alg|alalg|alic)[a-z]{4,}$/,
     related: ["carbapenems"],
-    members: `cephalexin, keflex, ceporex; cefazolin, ancef, kefzol; cefadroxil, duricef; cefradine, velosef;
-      cefaclor, ceclor, distaclor; cefuroxime, ceftin, zinacef, zinnat; cefoxitin, mefoxin; cefotetan, cefotan;
+    members: `cephalexin, keflex, keftab, ceporex; cefazolin, ancef, kefzol; cefadroxil, duricef; cefradine, velosef;
+      cefaclor, ceclor, distaclor; cefuroxime, ceftin, zinacef, zinnat, kefurox; cefoxitin, mefoxin; cefotetan, cefotan;
       cefprozil, cefzil; cefdinir, omnicef; cefixime, suprax; cefpodoxime, vantin; ceftriaxone, rocephin;
-      cefotaxime, claforan; ceftazidime, fortaz, fortum, tazicef; cefepime, maxipime;
+      cefotaxime, claforan; ceftazidime, fortaz, fortum, tazicef, tazidime; cefepime, maxipime;
       ceftaroline, teflaro, zinforo; ceftolozane; cefiderocol, fetroja; loracarbef; moxalactam, latamoxef`,
   },
   carbapenems: {
@@ -44,31 +44,31 @@ export const DRUG_CLASSES = {
   "sulfonamide antibiotics": {
     names: "sulfa, sulfonamide",
     stem: /^sulfa(?!t$)[a-z]{5,}$/,
-    members: `sulfamethoxazole, smx, smz, gantanol; sulfadiazine, silvadene, flamazine; sulfacetamide, bleph, klaron;
+    members: `sulfamethoxazole, smx, smz, gantanol; sulfadiazine, silvadene, flamazine, ssd, thermazene; sulfacetamide, bleph, klaron, blephamide;
       sulfasalazine, azulfidine, salazopyrin; sulfisoxazole, gantrisin; sulfadoxine, fansidar; mafenide, sulfamylon`,
   },
   macrolides: {
     names: "macrolide",
     stem: /thromicin$/,
-    members: `azithromycin, zithromax, z pak, z pack, zmax; clarithromycin, biaxin, klacid, klaricid;
-      erythromycin, erythrocin, ery tab, eryped, e mycin, ilosone; fidaxomicin, dificid; spiramycin`,
+    members: `azithromycin, zithromax, z pak, z pack, zmax, azasite; clarithromycin, biaxin, klacid, klaricid;
+      erythromycin, erythrocin, ery tab, eryped, e mycin, ilosone, eryc, ilotycin; fidaxomicin, dificid; spiramycin`,
   },
   fluoroquinolones: {
     names: "fluoroquinolone, quinolone",
     stem: /floxacin$/,
-    members: `ciprofloxacin, cipro, ciproxin, ciloxan; levofloxacin, levaquin, tavanic; moxifloxacin, avelox, vigamox;
-      ofloxacin, floxin, tarivid; norfloxacin, noroxin; delafloxacin, baxdela; gemifloxacin, factive; enoxacin`,
+    members: `ciprofloxacin, cipro, ciproxin, ciloxan, ciprodex; levofloxacin, levaquin, tavanic; moxifloxacin, avelox, vigamox, moxeza;
+      ofloxacin, floxin, tarivid, ocuflox; norfloxacin, noroxin; delafloxacin, baxdela; gemifloxacin, factive; enoxacin`,
   },
   tetracyclines: {
     names: "tetracyclines",
     stem: /ciclin$/,
     members: `tetracycline, sumycin, achromycin; doxycycline, doxy, vibramycin, doryx, monodox, oracea;
-      minocycline, minocin, solodyn; tigecycline, tygacil; oxytetracycline, terramycin; omadacycline, nuzyra`,
+      minocycline, minocin, solodyn, dynacin; tigecycline, tygacil; oxytetracycline, terramycin; omadacycline, nuzyra`,
   },
   aminoglycosides: {
     names: "aminoglycoside",
-    members: `gentamicin, gent, garamycin, cidomycin; tobramycin, tobi, tobrex, nebcin; amikacin, amikin;
-      neomycin, neosporin; streptomycin; kanamycin; netilmicin; paromomycin; plazomicin, zemdri`,
+    members: `gentamicin, gent, garamycin, cidomycin; tobramycin, tobi, tobrex, tobradex, bethkis, nebcin; amikacin, amikin;
+      neomycin, neosporin, cortisporin, maxitrol; streptomycin; kanamycin; netilmicin; paromomycin; plazomicin, zemdri`,
   },
   glycopeptides: {
     names: "glycopeptide",
@@ -102,9 +102,9 @@ export const DRUG_CLASSES = {
     names:
       "nsaid, non steroidal, non steroidal anti inflammatory, anti inflammatory, anti inflammatories",
     stem: /(profen|coxib|oxicam|fenac)$/,
-    members: `aspirin, asa, acetylsalicylic, ecotrin, disprin, aggrenox; ibuprofen, advil, motrin, nurofen, brufen, caldolor;
-      naproxen, aleve, naprosyn, anaprox, vimovo; ketorolac, toradol, acular, sprix;
-      diclofenac, voltaren, voltarol, cataflam, arthrotec; indomethacin, indometacin, indocin; meloxicam, mobic;
+    members: `aspirin, asa, acetylsalicylic, ecotrin, disprin, vazalore, durlaza, fiorinal, aggrenox; ibuprofen, advil, motrin, nurofen, brufen, caldolor, nuprin, duexis, ibu;
+      naproxen, aleve, naprosyn, anaprox, vimovo, naprelan, treximet; ketorolac, toradol, acular, sprix;
+      diclofenac, voltaren, voltarol, cataflam, arthrotec, cambia, flector, pennsaid, zipsor; indomethacin, indometacin, indocin; meloxicam, mobic;
       celecoxib, celebrex; etoricoxib, arcoxia; parecoxib, dynastat; piroxicam, feldene; etodolac, lodine;
       nabumetone, relafen; ketoprofen, orudis; sulindac, clinoril; diflunisal, dolobid; oxaprozin, daypro;
       mefenamic, ponstel, ponstan; meclofenamate; tolmetin; salsalate`,
@@ -112,20 +112,20 @@ export const DRUG_CLASSES = {
   opioids: {
     names: "opioid, opiate, opiod, narcotic",
     stem: /(fentanil|codon|morfon)$/,
-    members: `morphine, mso4, ms contin, mst, oramorph, kadian, duramorph, roxanol, sevredol, zomorph; codeine;
+    members: `morphine, mso4, ms contin, mst, oramorph, kadian, duramorph, roxanol, sevredol, zomorph, avinza, embeda, infumorph, astramorph; codeine;
       dihydrocodeine; diamorphine; hydromorphone, dilaudid, exalgo, palladone; oxymorphone, opana;
-      oxycodone, oxycontin, roxicodone, oxynorm, endone, xtampza, targin; hydrocodone, hysingla, zohydro, hycodan;
-      fentanyl, duragesic, durogesic, sublimaze, actiq, fentora, abstral; remifentanil, ultiva;
-      methadone, dolophine, physeptone; meperidine, pethidine, demerol; tramadol, ultram, zydol, tramal;
-      tapentadol, nucynta, palexia; buprenorphine, subutex, butrans, belbuca, temgesic, suboxone;
+      oxycodone, oxycontin, roxicodone, oxynorm, endone, xtampza, targin, targiniq, oxaydo; hydrocodone, hysingla, zohydro, hycodan, tussionex;
+      fentanyl, duragesic, durogesic, sublimaze, actiq, fentora, abstral, subsys, lazanda; remifentanil, ultiva;
+      methadone, dolophine, physeptone; meperidine, pethidine, demerol; tramadol, ultram, zydol, tramal, conzip;
+      tapentadol, nucynta, palexia; buprenorphine, subutex, butrans, belbuca, temgesic, suboxone, sublocade, zubsolv;
       nalbuphine, nubain; butorphanol, stadol; pentazocine, talwin; levorphanol; propoxyphene, darvon`,
   },
   "ACE inhibitors": {
     names: "ace inhibitor, acei, angiotensin converting enzyme inhibitor",
     stem: /[a-z]{3}pril$/,
     related: ["angiotensin receptor blockers"],
-    members: `lisinopril, prinivil, zestril; enalapril, enalaprilat, vasotec, innovace; ramipril, altace, tritace;
-      captopril, capoten; benazepril, lotensin; perindopril, coversyl, aceon; quinapril, accupril;
+    members: `lisinopril, prinivil, zestril, qbrelis; enalapril, enalaprilat, vasotec, innovace, epaned, vaseretic; ramipril, altace, tritace;
+      captopril, capoten; benazepril, lotensin; perindopril, coversyl, aceon; quinapril, accupril, accuretic;
       fosinopril, monopril; trandolapril, mavik; moexipril, univasc`,
   },
   "angiotensin receptor blockers": {
@@ -150,7 +150,7 @@ export const DRUG_CLASSES = {
     names: "statin, hmg coa reductase inhibitor",
     stem: /vastatin$/,
     members: `atorvastatin, lipitor; simvastatin, zocor, vytorin; rosuvastatin, crestor; pravastatin, pravachol;
-      lovastatin, mevacor; fluvastatin, lescol; pitavastatin, livalo`,
+      lovastatin, mevacor, altoprev; fluvastatin, lescol; pitavastatin, livalo`,
   },
   "loop diuretics": {
     names: "loop diuretic",
@@ -238,7 +238,7 @@ export const COMBINATIONS = {
   prevpac: ["amoxicillin", "clarithromycin", "lansoprazole"],
   "avycaz, zavicefta": ["ceftazidime", "avibactam"],
   zerbaxa: ["ceftolozane", "tazobactam"],
-  "bactrim, septra, septrin, sulfatrim, co trimoxazole": [
+  "bactrim, septra, septrin, cotrim, sulfatrim, co trimoxazole": [
     "sulfamethoxazole",
     "trimethoprim",
   ],

@@ -2,6 +2,7 @@ import { COMBINATIONS, DRUG_CLASSES, OTHER_DRUGS } from "./classes.js";
 import { isFamily, isFiller, isSalt, partsOf, spelling } from "./words.js";
 
 const LONGEST_NAME = 5;
+const REMEMBERED_TEXTS = 5000;
 
 const exactTerms = new Map();
 const spelledTerms = new Map();
@@ -78,7 +79,7 @@ const readPart = (words) => {
     at += term?.length ?? 1;
   }
   const name = unknownName(rest, terms.length > 0).map(spelling);
-  return { words, terms, rest, name, isKnown: terms.length > 0 };
+  return { words, terms, name, isKnown: terms.length > 0 };
 };
 
 // "High potassium" is a reaction, not a substance.
@@ -86,15 +87,26 @@ const isLabFinding = ([first, second]) =>
   /^(low|high|raised|elevated)$/.test(first) &&
   !/^(molecular|dose)$/.test(second);
 
+// A ward gives the same few drugs all day.
+const partsByText = new Map();
+
+const readText = (text) => {
+  if (!partsByText.has(text)) {
+    if (partsByText.size >= REMEMBERED_TEXTS) partsByText.clear();
+    const parts = partsOf(text).map((words) =>
+      isLabFinding(words) ? words.slice(2) : words,
+    );
+    partsByText.set(text, parts.map(readPart));
+  }
+  return partsByText.get(text);
+};
+
 /**
  * The substances that some texts name: known `ingredients`, the `namedClasses`, every class
  * that either belongs to, and the `parts`, which keep the words that the table does not know.
  */
 export const substancesIn = (texts) => {
-  const parts = texts
-    .flatMap(partsOf)
-    .map((words) => (isLabFinding(words) ? words.slice(2) : words))
-    .map(readPart);
+  const parts = texts.flatMap(readText);
   const all = (key) => [
     ...new Set(
       parts.flatMap(({ terms }) => terms.flatMap((term) => term[key])),

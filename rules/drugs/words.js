@@ -1,15 +1,15 @@
 import { nameWords } from "../names.js";
 
 /** One spelling for "sulpha" and "sulfa", "amoxycillin" and "amoxicilline", singular and plural. */
-export const spelling = (word) =>
-  word.length <= 3
-    ? word
-    : word
-        .replaceAll("ph", "f")
-        .replaceAll("y", "i")
-        .replace(/([a-z])\1+/g, "$1")
-        .replace(/(?<=.{3})s$/, "")
-        .replace(/(?<=.{4})e$/, "");
+export const spelling = (word) => {
+  const singular = word.replace(/(?<=.{3})s$/, "");
+  if (singular.length <= 3) return singular;
+  return singular
+    .replaceAll("ph", "f")
+    .replaceAll("y", "i")
+    .replace(/([a-z])\1+/g, "$1")
+    .replace(/(?<=.{4})e$/, "");
+};
 
 const wordSet = (words) => {
   const spellings = new Set(words.split(/\s+/).map(spelling));
@@ -37,7 +37,7 @@ export const isFiller =
 
 /** Words that need the next word to name something: vitamin K is not vitamin D. */
 export const isFamily = wordSet(
-  "vitamin factor interferon human red blue yellow white normal",
+  "vitamin anti factor interferon human red blue yellow white normal",
 );
 
 const STRENGTH =

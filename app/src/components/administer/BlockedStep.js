@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { NEAR_MISS_CHECKS } from "@bedside/rules/forms/dose";
+import { waitingDoses } from "@bedside/rules/medPass";
 import { reportNearMiss } from "../../services/marService";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -17,6 +18,15 @@ const ADVICE = {
   expired: "Do not give it. Use another pack.",
   "not-acknowledged": "Read the order first.",
 };
+
+const dueNowText = ({ mar, clock }) =>
+  [
+    ...new Set(
+      waitingDoses(mar, clock.now).map(({ order }) =>
+        productText(order.medication),
+      ),
+    ),
+  ].join("\n");
 
 /** Reports a block that the app found by itself. Returns the server's answer, once it has one. */
 const useNearMiss = (
@@ -55,6 +65,7 @@ const BlockedStep = ({ flow, onLeave }) => {
       !isUnacknowledged &&
       order &&
       productText(order.medication),
+    "Due now": check === "medication" && !order && dueNowText(flow),
     Allergy: allergies?.join("; "),
     "Not recorded": block.unrecorded,
   }).filter(([, value]) => value);

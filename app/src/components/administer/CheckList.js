@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { isClassified } from "@bedside/rules/allergies";
 import { allergyLabels } from "@bedside/rules/allergyLabels";
 import { watchedResults } from "@bedside/rules/doseCautions";
 import { dateText } from "@bedside/rules/time";
@@ -23,7 +24,7 @@ const timeRow = ({ giving: { dose }, verdict: { offTime }, clock }) => {
     : row("Time", due);
 };
 
-const allergyRow = ({ mar, verdict }) => {
+const allergyRow = ({ mar, giving, verdict }) => {
   const labels = allergyLabels(mar.patient.allergies);
   const unchecked = labels
     .filter(({ kind }) => kind === "unchecked")
@@ -33,9 +34,15 @@ const allergyRow = ({ mar, verdict }) => {
   }
   if (labels[0].kind === "unrecorded")
     return row("Allergies", "Not recorded: ask", "warning");
-  return unchecked.length > 0
-    ? row("Allergies", `Check yourself: ${unchecked.join("; ")}`, "warning")
-    : row("Allergies", "No match");
+  if (unchecked.length > 0)
+    return row(
+      "Allergies",
+      `Check yourself: ${unchecked.join("; ")}`,
+      "warning",
+    );
+  return labels[0].kind === "none" || isClassified(giving.order.medication)
+    ? row("Allergies", "No match")
+    : row("Allergies", "No match by name; class unknown", "neutral");
 };
 
 const packRow = ({ verdict: { packs } }) => {

@@ -13,11 +13,11 @@ const ChooseStep = ({ flow }) => {
       onBack={() => act("putDown")}
     >
       <AppText>
-        This pack matches more than one order. Which are you giving?
+        This pack matches more than one dose. Which are you giving?
       </AppText>
       {pass.choices.map((target) => (
         <DoseCard
-          key={target.medOrderId}
+          key={target.doseId ?? target.medOrderId}
           {...givingOf(mar, target, clock)}
           onPress={() => act("doseChosen", { target })}
         />

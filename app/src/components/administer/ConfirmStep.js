@@ -1,19 +1,23 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { measureOut } from "@bedside/rules/amounts";
+import { space } from "../../constant/theme";
 import { useConnection } from "../../services/connection";
 import { buzzRefused } from "../../services/feedback";
 import { reportNearMiss } from "../../services/marService";
+import DiscardGuard from "../admin/DiscardGuard";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
-import CautionPanel from "../common/CautionPanel";
 import ErrorNotice from "../common/ErrorNotice";
 import Notice from "../common/Notice";
 import PrnUse from "../mar/PrnUse";
 import ProtocolLink from "../mar/ProtocolLink";
+import { instructionsOf } from "../mar/doseWords";
 import CheckList from "./CheckList";
 import DoseFields from "./DoseFields";
 import DoseHeading from "./DoseHeading";
+import DoseWarnings from "./DoseWarnings";
 import StepScreen from "./StepScreen";
 
 const ConfirmStep = ({ flow, openBy }) => {
@@ -27,6 +31,17 @@ const ConfirmStep = ({ flow, openBy }) => {
     verdict.body.givenAmount > 0 && verdict.body.givenAmount < order.dose;
   const amount = isPartial ? verdict.body.givenAmount : order.dose;
   const pieces = verdict.wrongAmount ? 0 : (measure?.pieces ?? 0);
+
+  const hasWarnings = verdict.cautions.length > 0 || Boolean(verdict.offTime);
+  // Only an amount that is too large is marked before the first try.
+  const marks = hasTried
+    ? verdict.problems
+    : { givenAmount: verdict.wrongAmount?.message };
+  const field = (name) => ({
+    value: verdict.details[name],
+    error: marks[name] || undefined,
+    onChange: (value) => act("typed", { details: { [name]: value } }),
+  });
 
   const record = () => {
     setHasTried(true);
@@ -48,7 +63,7 @@ const ConfirmStep = ({ flow, openBy }) => {
       flow={flow}
       title="Confirm dose"
       stage={2}
-      onBack={() => act("putDown")}
+      onBack={pass.details.note ? undefined : () => act("putDown")}
       footer={
         <>
           <ErrorNotice
@@ -74,24 +89,21 @@ const ConfirmStep = ({ flow, openBy }) => {
           text={`${openBy.join(" and ")} also has this dose open. Ask before you give it.`}
         />
       )}
-      <CautionPanel cautions={verdict.cautions} />
-      {verdict.offTime && (
-        <Notice tone="warning" icon="time" text={verdict.offTime.message} />
-      )}
-      <Card>
+      {hasWarnings && <DoseWarnings verdict={verdict} field={field} />}
+      <Card style={styles.checks}>
         <DoseHeading
           order={order}
           amount={amount}
           measure={measureOut(amount, order.doseUnit, order.medication)}
         />
-        {order.text !== order.medication.name && (
+        {instructionsOf(order) && (
           <AppText variant="secondary">{order.text}</AppText>
         )}
         <CheckList flow={flow} />
         {order.prn && <PrnUse mar={mar} order={order} />}
         {pieces > pass.packs.length && (
           <Button
-            title={`Scan the next one (${pass.packs.length} of ${pieces} scanned)`}
+            title={`Scan ${pass.packs.length + 1} of ${pieces} (optional)`}
             icon="barcode-outline"
             variant="outline"
             onPress={() => act("panelShown", { panel: "morePacks" })}
@@ -107,9 +119,17 @@ const ConfirmStep = ({ flow, openBy }) => {
           onOpen={flow.stayWithPatient}
         />
       </Card>
-      <DoseFields flow={flow} showProblems={hasTried} />
+      <DoseFields
+        order={order}
+        field={field}
+        withNote={!hasWarnings}
+        needsNote={verdict.needsNote}
+      />
+      <DiscardGuard when={Boolean(pass.details.note)} />
     </StepScreen>
   );
 };
+
+const styles = StyleSheet.create({ checks: { gap: space.s } });
 
 export default ConfirmStep;

@@ -1,5 +1,4 @@
-import { orderOf } from "@bedside/rules/doseHistory";
-import { isWaiting } from "@bedside/rules/medPass";
+import { waitingDoses } from "@bedside/rules/medPass";
 import useAnnouncement from "../../hooks/useAnnouncement";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
@@ -7,13 +6,6 @@ import Section from "../common/Section";
 import DoseCard from "../mar/DoseCard";
 import Scanner from "../scanner/Scanner";
 import StepScreen from "./StepScreen";
-
-const waitingDoses = ({ mar, clock, chosen, giving }) => {
-  if (giving ?? chosen) return [giving ?? chosen];
-  return mar.items
-    .filter((dose) => isWaiting(dose, clock.now))
-    .map((dose) => ({ order: orderOf(mar, dose), dose }));
-};
 
 const wordsFor = ({ step, pass, measure }) => {
   if (step === "wristband")
@@ -29,7 +21,8 @@ const wordsFor = ({ step, pass, measure }) => {
 const ScanStep = ({ flow, onLeave }) => {
   const { step, pass, mar, act } = flow;
   const { title, subject, stage } = wordsFor(flow);
-  const waiting = waitingDoses(flow);
+  const inHand = flow.giving ?? flow.chosen;
+  const waiting = inHand ? [inHand] : waitingDoses(mar, flow.clock.now);
   const recorded =
     step === "pack" &&
     pass.lastGiven &&

@@ -48,8 +48,8 @@ const scansOf = ({ wristband, packs: [first, ...others], signature }) => ({
 
 /** The rules' verdict on the dose in hand, and the request that would record it. */
 export const verdictOn = (giving, pass) => {
-  const { accepted = [], scanOverride = false, ...typed } = pass.details;
-  const details = { givenAmount: giving.order.dose, ...typed };
+  const details = { givenAmount: giving.order.dose, ...pass.details };
+  const { accepted = [], scanOverride = false } = details;
   const { data, error } = doseDetailsForm.safeParse(details);
   const cautions = doseCautions(giving);
   const body = {

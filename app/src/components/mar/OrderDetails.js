@@ -1,13 +1,13 @@
 import useWardClock from "../../hooks/useWardClock";
 import Detail from "../common/Detail";
-import { orderLine, productText } from "./doseWords";
+import { instructionsOf, orderLine, productText } from "./doseWords";
 
 const OrderDetails = ({ order }) => {
   const { timeText } = useWardClock();
   const details = {
     Ordered: orderLine(order),
     Product: productText(order.medication),
-    Instructions: order.text !== order.medication.name && order.text,
+    Instructions: instructionsOf(order),
     Runs: `From ${timeText(order.startAt)}${order.endAt ? ` until ${timeText(order.endAt)}` : ""}`,
     Acknowledged:
       order.acknowledgedAt &&

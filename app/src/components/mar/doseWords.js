@@ -1,4 +1,5 @@
 import { amountText } from "@bedside/rules/amounts";
+import { nameWords } from "@bedside/rules/names";
 import { frequencyText } from "@bedside/rules/schedule";
 
 export const STATUS_LOOKS = {
@@ -14,6 +15,14 @@ export const orderLine = (order) =>
     order.route,
     frequencyText(order),
   ].join(" · ");
+
+/** An order's own text, unless it only repeats the drug, dose, route and frequency. */
+export const instructionsOf = (order) => {
+  const shown = nameWords(`${order.medication.name} ${orderLine(order)}`);
+  return nameWords(order.text).some((word) => !shown.includes(word))
+    ? order.text
+    : null;
+};
 
 export const drugAndAmount = (order, amount = order.dose) =>
   `${order.medication.name} ${amountText(amount, order.doseUnit)}`;
