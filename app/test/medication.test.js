@@ -148,3 +148,18 @@ test("an unconfirmed dose stays on the MAR until it is settled", async () => {
   await see("Recorded as given: Metoprolol tartrate 50 mg");
   expect((await giving.doses())[0].status).toBe("given");
 });
+
+test("a wristband scan lapses after ten minutes by the server's clock", async () => {
+  const giving = await orderedDose(ward);
+  await openMar(giving);
+  await tap("Scan to administer");
+  await scan(giving.patient.wristbandCode);
+  await see("Scan medication");
+  await server.advance({ minutes: 11 });
+  await scan(giving.medication.barcode);
+  await see(/Scan the wristband again/);
+  // The camera counts a code again only once it has been out of view.
+  await new Promise((resolve) => setTimeout(resolve, 1600));
+  await scan(giving.patient.wristbandCode);
+  expect(await see("Confirm dose")).toBeOnTheScreen();
+});

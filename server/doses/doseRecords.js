@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { json, newId } from "../db/rows.js";
+import { json, newId, sendAhead } from "../db/rows.js";
 
 /**
  * Appends one record to each dose's history and, given a `status`, makes it the one that stands.
@@ -16,7 +16,9 @@ export const appendRecords = async (write, patient, doses, status, fields) => {
     recordedAt: write.now,
     ...fields,
   }));
-  await sql`
+  await sendAhead(
+    write.db,
+    sql`
     with appended as (
       insert into "doseRecords"
       select * from jsonb_populate_recordset(null::"doseRecords", ${json(records)})
@@ -27,7 +29,8 @@ export const appendRecords = async (write, patient, doses, status, fields) => {
       "recordId" = case when ${status !== "due"} then appended.id end,
       "givenAt" = ${status === "given" ? write.now : null}
     from appended where doses.id = appended."doseId" and ${status !== null}
-  `.execute(write.db);
+  `,
+  );
   write.changed("patients", patient.unitId);
 };
 

@@ -43,6 +43,9 @@ const ConfirmStep = ({ flow, openBy }) => {
     onChange: (value) => act("typed", { details: { [name]: value } }),
   });
 
+  // A dose that is being sent stays in hand until its verdict comes.
+  const putDown = () => !submit.busy && act("putDown");
+
   const record = () => {
     setHasTried(true);
     if (problem) {
@@ -63,7 +66,7 @@ const ConfirmStep = ({ flow, openBy }) => {
       flow={flow}
       title="Confirm dose"
       stage={2}
-      onBack={pass.details.note ? undefined : () => act("putDown")}
+      onBack={pass.details.note ? undefined : putDown}
       footer={
         <>
           <ErrorNotice

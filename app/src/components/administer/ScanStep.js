@@ -24,10 +24,10 @@ const ScanStep = ({ flow, onLeave }) => {
   const inHand = flow.giving ?? flow.chosen;
   const waiting = inHand ? [inHand] : waitingDoses(mar, flow.clock.now);
   const recorded =
-    step === "pack" &&
+    !pass.target &&
     pass.lastGiven &&
     `Recorded as given: ${pass.lastGiven.summary}`;
-  const isFinished = recorded && waiting.length === 0;
+  const isFinished = step === "pack" && recorded && waiting.length === 0;
   useAnnouncement(recorded);
   const backToDose =
     step === "morePacks" ? () => act("panelShown", { panel: null }) : undefined;
