@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import { timeText, wallDate } from "@bedside/rules/time";
+import { MINUTE, timeText, wallDate } from "@bedside/rules/time";
 import { serverNow } from "../services/serverClock";
 import { useSession } from "../services/session";
 
@@ -22,6 +22,15 @@ const subscribe = (listener) => {
 
 const currentTick = () => Math.floor(serverNow() / TICK_MS);
 
+let known = {};
+
+// Every row of a list asks, and Intl is slow.
+const todayAt = (now, timeZone) => {
+  const key = `${Math.floor(now / MINUTE)} ${timeZone}`;
+  if (known.key !== key) known = { key, today: wallDate(now, timeZone) };
+  return known.today;
+};
+
 /** The server's time in the organisation's zone. It redraws its caller as time passes. */
 const useWardClock = () => {
   useSyncExternalStore(subscribe, currentTick);
@@ -30,7 +39,7 @@ const useWardClock = () => {
   return {
     now,
     timeZone,
-    today: wallDate(now, timeZone),
+    today: todayAt(now, timeZone),
     timeText: (instant) => timeText(instant, now, timeZone),
   };
 };
