@@ -102,7 +102,7 @@ journey(
     const phone = await openPhone(server);
     await phone.see("User name");
     await phone.shot("local-sign-in");
-    const fetchedAhead = phone.page.waitForResponse(/interventions$/);
+    const fetchedAhead = phone.page.waitForResponse(/patients.*interventions$/);
     await phone.signIn(nurse.subject);
     await fetchedAhead;
     await phone.context.setOffline(true);

@@ -40,6 +40,10 @@ const idsIn = (value) => JSON.stringify(value ?? "").match(UUID) ?? [];
 const textOf = ({ body }) =>
   Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
 
+// What a route answers when it only looked among the caller's own rows, and found none.
+const isEmpty = (answer) =>
+  textOf(answer) === "{}" || answer.body.items?.length === 0;
+
 /** Every row whose `column` has this value, as text, leaving out records of who asked for what. */
 const rowsWith = async (column, value) => {
   const tables = await sql`
@@ -169,8 +173,7 @@ test("nothing crosses organisations, by a path, a query or a body", async () => 
         const foreignPath = idsIn(request[1].split("?")[0]).some((id) =>
           homeIds.has(id),
         );
-        const opened =
-          foreignPath && answer.status < 300 && route.method !== "DELETE";
+        const opened = foreignPath && answer.status < 300 && !isEmpty(answer);
         if (opened || answer.status >= 500)
           fault(`${answer.status} to a ${client.user.role}`);
       }
@@ -194,11 +197,15 @@ test("a phlebotomist sees no results, notes or problems", () =>
 // Without this, a sample with a wrong id would make every refusal above meaningless.
 test("the same requests reach their records for the ward's own staff, and are never cached", () =>
   walk(
-    ["GET", "POST", "PUT", "PATCH", "DELETE"].flatMap((method) =>
-      walked.filter((route) => route.method === method),
-    ),
+    // Deletions go last, a record's parts before the record.
+    [
+      ...walked.filter(({ method }) => method !== "DELETE"),
+      ...walked.filter(({ method }) => method === "DELETE").reverse(),
+    ],
     async (route, fault) => {
-      const client = [home.nurse, ...staffOf(home)].find(mayCall(route));
+      const first =
+        route.scope.name === "organisation" ? home.admin : home.nurse;
+      const client = [first, ...staffOf(home)].find(mayCall(route));
       const { status, body, headers } = await client.send(
         ...sampleRequest(route, home),
       );

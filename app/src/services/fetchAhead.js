@@ -6,6 +6,7 @@ import {
   interventionsQuery,
   templatesQuery,
 } from "./documentationService";
+import { heldForPatientQuery } from "./feedService";
 import { marQuery } from "./marService";
 import { patientListQuery, patientQuery } from "./patientService";
 import { queryClient } from "./queryClient";
@@ -29,7 +30,10 @@ export const fetchAhead = (patients, units) => {
     ...units.map(({ id }) => patientListQuery(id)),
     templatesQuery(),
     activeInterventionsQuery(),
-    ...patients.map(({ id }) => interventionsQuery(id)),
+    ...patients.flatMap(({ id }) => [
+      heldForPatientQuery(id),
+      interventionsQuery(id),
+    ]),
   ];
   const work = async () => {
     while (queue.length > 0 && useConnection.getState().online) {

@@ -32,7 +32,7 @@ const UnitCover = () => {
         <LinkCard
           icon="swap-horizontal"
           title="Cover another unit"
-          detail="When you are floated, for up to 12 hours"
+          detail="When floated, for up to 12 hours"
           onPress={() => setAsking(true)}
         />
       )}

@@ -49,7 +49,7 @@ const SignInScreen = () => {
         ]}
         keyboardShouldPersistTaps="handled"
       >
-        <Image source={mark} alt="" style={styles.mark} />
+        {!lockedFor && <Image source={mark} alt="" style={styles.mark} />}
         <AppText role="heading" variant="headline" style={styles.words}>
           {lockedFor ? "Locked" : "Bedside Clinical Care"}
         </AppText>
