@@ -4,6 +4,7 @@ import { camera } from "expo-camera";
 import { File, Paths, disk } from "expo-file-system";
 import { page } from "react-native-webview";
 import sharp from "sharp";
+import { useDrafts } from "../src/services/draftStore";
 import {
   createWard,
   goTo,
@@ -93,6 +94,41 @@ test("app start, a failed capture, a retake and a cancel each leave the cache em
   await tap(/^Discard/);
   await see(/^No images/);
   expect([cachedFiles(), await imagesOf(patient)]).toEqual([[], []]);
+});
+
+test("a half-filled entry is kept, and survives its template changing under it", async () => {
+  const score = { key: "score", label: "Score", type: "number" };
+  const site = { key: "site", label: "Site", type: "text" };
+  const template = await ward.admin.post("/templates", {
+    kind: "assessment",
+    name: "Pain",
+    fields: [score, site],
+  });
+  const { id: patientId } = await ward.admit();
+  await openApp(ward.nurse);
+  await goTo("Assessments", { patientId });
+  await tap("Add assessment");
+  await tap("Pain");
+  await tap("Document: Pain");
+  await type("Score", "0");
+  await type("Site", "Knee");
+  const keptValues = () =>
+    useDrafts.getState().drafts.map(({ body }) => body.values);
+  await waitFor(() =>
+    expect(keptValues()).toEqual([{ score: "0", site: "Knee" }]),
+  );
+
+  await ward.admin.patch(`/templates/${template.id}`, {
+    fields: [{ ...score, label: "Score at rest" }],
+  });
+  await tap("Save");
+  await see(/This form was changed/);
+  await screen.findByLabelText("Score at rest");
+  await tap("Save");
+  await screen.findByRole("button", { name: "History: Pain" });
+  const { items } = await ward.nurse.get(`/patients/${patientId}/entries`);
+  expect(items.map(({ values }) => values)).toEqual([{ score: 0 }]);
+  await waitFor(() => expect(keptValues()).toEqual([]));
 });
 
 test("a protocol shows as typed, and its PDF opens in a page that goes nowhere else", async () => {

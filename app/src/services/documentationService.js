@@ -29,8 +29,8 @@ export const startIntervention = (patientId, templateId) =>
 export const discontinueIntervention = (interventionId) =>
   api.post(`/interventions/${interventionId}/discontinue`);
 
-/** A `draft` that is being fixed keeps the time at which it was first written. */
-const submit = ({ body, draft, ...request }) =>
+/** Sends or queues a request. A `draft` that is being fixed keeps the time of its first writing. */
+const submit = ({ body, ...request }, draft) =>
   submitOrQueue({
     ...request,
     body: {
@@ -46,29 +46,29 @@ const answersTo = (template) => ({
 });
 
 /** Documents from a `template`, or edits an `entry`. */
-export const submitEntry = ({ patientId, template, entry, values, draft }) =>
-  submit({
-    ...(entry
-      ? {
-          url: `/entries/${entry.id}/edit`,
-          body: { values },
-          title: `Edit of ${entry.templateName}`,
-        }
-      : {
-          url: `/patients/${patientId}/entries`,
-          body: { ...answersTo(template), values },
-          title: template.name,
-        }),
-    patientId,
-    draft,
-    fix: { screen: "Document", params: { patientId, template, entry } },
-  });
+export const entryRequest = ({ patientId, template, entry, values }) => ({
+  ...(entry
+    ? {
+        url: `/entries/${entry.id}/edit`,
+        body: { values },
+        title: `Edit of ${entry.templateName}`,
+      }
+    : {
+        url: `/patients/${patientId}/entries`,
+        body: { ...answersTo(template), values },
+        title: template.name,
+      }),
+  patientId,
+  fix: { screen: "Document", params: { patientId, template, entry } },
+});
 
-export const submitBatch = ({ template, patients, entries, draft }) =>
-  submit({
-    url: "/entries/batch",
-    body: { ...answersTo(template), entries },
-    title: `Batch: ${template.name}`,
-    draft,
-    fix: { screen: "BatchDocument", params: { template, patients } },
-  });
+export const submitEntry = (form, draft) => submit(entryRequest(form), draft);
+
+export const batchRequest = ({ template, patients, entries }) => ({
+  url: "/entries/batch",
+  body: { ...answersTo(template), entries },
+  title: `Batch: ${template.name}`,
+  fix: { screen: "BatchDocument", params: { template, patients } },
+});
+
+export const submitBatch = (batch, draft) => submit(batchRequest(batch), draft);

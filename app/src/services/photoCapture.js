@@ -1,14 +1,9 @@
-import { getRandomBytes } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { IMAGE_LONG_EDGE } from "@bedside/rules/forms/chart";
+import { randomId } from "../utils/randomId";
 import { deletePhotoFiles } from "./temporaryFiles";
 
 const JPEG_QUALITY = 0.85;
-
-const randomKey = () =>
-  Array.from(getRandomBytes(16), (byte) =>
-    byte.toString(16).padStart(2, "0"),
-  ).join("");
 
 /** Takes a photo as `{base64, key}`. It is in memory only: its files are gone before it is shown. */
 export const takePhoto = async (camera) => {
@@ -31,7 +26,7 @@ export const takePhoto = async (camera) => {
       compress: JPEG_QUALITY,
       base64: true,
     });
-    return { base64: saved.base64, key: randomKey() };
+    return { base64: saved.base64, key: randomId() };
   } finally {
     deletePhotoFiles([image?.uri, saved?.uri]);
     [picture, editor, image].forEach((held) => held?.release?.());

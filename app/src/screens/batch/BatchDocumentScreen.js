@@ -14,8 +14,9 @@ import ErrorNotice from "../../components/common/ErrorNotice";
 import Screen from "../../components/common/Screen";
 import QueuedNotice from "../../components/documentation/QueuedNotice";
 import useTemplateForm from "../../hooks/useTemplateForm";
+import useUnfinishedDraft from "../../hooks/useUnfinishedDraft";
 import useWrite from "../../hooks/useWrite";
-import { submitBatch } from "../../services/documentationService";
+import { batchRequest, submitBatch } from "../../services/documentationService";
 import { patientCount } from "../../utils/patientCount";
 
 const BatchDocumentScreen = ({ navigation, route }) => {
@@ -29,24 +30,25 @@ const BatchDocumentScreen = ({ navigation, route }) => {
   const filling = step === "fill";
   const unsaved = step !== "queued" && rows.length > 0;
 
-  const entryOf = (row) => {
-    const { values, failure } = readEntryValues(
-      template.fields,
-      answersOf(template.fields, shared, row),
-    );
+  const typedFor = (row) => answersOf(template.fields, shared, row);
+  const valuesFor = (row) => {
+    const { values, failure } = readEntryValues(template.fields, typedFor(row));
     if (failure) throw new Error(`${row.patient.name} · ${failure.message}`);
-    return { patientId: row.patient.id, values, start: row.start };
+    return values;
   };
+  const batchOf = (valuesOf) => ({
+    template,
+    patients: rows.map(({ patient }) => patient),
+    entries: rows.map((row) => ({
+      patientId: row.patient.id,
+      values: valuesOf(row),
+      start: row.start,
+    })),
+  });
   const save = useWrite(
     async () => {
       setTried(true);
-      const patients = rows.map(({ patient }) => patient);
-      return submitBatch({
-        template,
-        patients,
-        entries: rows.map(entryOf),
-        draft,
-      }).catch(followIfStale);
+      return submitBatch(batchOf(valuesFor), draft).catch(followIfStale);
     },
     {
       onDone: ({ answer }) =>
@@ -56,6 +58,11 @@ const BatchDocumentScreen = ({ navigation, route }) => {
             : { type: "queued" },
         ),
     },
+  );
+  useUnfinishedDraft(
+    state.touched && unsaved && !draft && !save.busy
+      ? batchRequest(batchOf(typedFor))
+      : null,
   );
   const edit = (action) => {
     // What was sent is what the answer is about.

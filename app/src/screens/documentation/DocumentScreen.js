@@ -13,9 +13,10 @@ import useLeaveWhen from "../../hooks/useLeaveWhen";
 import useMe from "../../hooks/useMe";
 import usePatient from "../../hooks/usePatient";
 import useTemplateForm from "../../hooks/useTemplateForm";
+import useUnfinishedDraft from "../../hooks/useUnfinishedDraft";
 import useWardClock from "../../hooks/useWardClock";
 import useWrite from "../../hooks/useWrite";
-import { submitEntry } from "../../services/documentationService";
+import { entryRequest, submitEntry } from "../../services/documentationService";
 
 /** Documents from a `template`, or edits an `entry` on the form that it was written with. */
 const DocumentScreen = ({ navigation, route }) => {
@@ -37,16 +38,22 @@ const DocumentScreen = ({ navigation, route }) => {
     ...changes,
   });
   const { values, failure } = readEntryValues(fields, typed);
+  const subject = { patientId, template, entry };
+  const unsaved = !outcome && Object.keys(changes).length > 0;
 
   const save = useWrite(
     async () => {
       setTried(true);
       if (failure) throw new Error(failure.message);
-      return submitEntry({ patientId, template, entry, values, draft }).catch(
-        followIfStale,
-      );
+      return submitEntry({ ...subject, values }, draft).catch(followIfStale);
     },
     { onDone: setOutcome },
+  );
+  // A form that came from a draft, or is being sent, is in the queue already.
+  useUnfinishedDraft(
+    unsaved && !draft && !save.busy
+      ? entryRequest({ ...subject, values: typed })
+      : null,
   );
   useLeaveWhen(Boolean(outcome?.answer));
 
@@ -70,7 +77,7 @@ const DocumentScreen = ({ navigation, route }) => {
         </>
       }
     >
-      <DiscardGuard when={!outcome && Object.keys(changes).length > 0} />
+      <DiscardGuard when={unsaved} />
       <AppText variant="heading">
         {entry?.templateName ?? template.name}
       </AppText>
