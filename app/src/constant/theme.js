@@ -32,6 +32,9 @@ export const radius = { control: 8, card: 12, pill: 999 };
 /** The smallest height of anything that is tapped, for gloved hands. */
 export const TARGET = 48;
 
+/** Text that is pinned to the screen grows only this much, to leave room for the task. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 export const fonts = {
   regular: "Inter_400Regular",
   strong: "Inter_600SemiBold",

@@ -1,6 +1,6 @@
 import { useContext } from "react";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,16 +12,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, space } from "../../constant/theme";
 import AlertBanner from "../alerts/AlertBanner";
 import UnsentBanner from "../drafts/UnsentBanner";
+import { PinnedText } from "./AppText";
 import CacheBanner from "./CacheBanner";
 import PatientBanner from "./PatientBanner";
 import QueryState, { usableData } from "./QueryState";
 import ScreenHeader from "./ScreenHeader";
 
-const BANNER_SHARE_OF_HEIGHT = 0.35;
+const BANNER_SHARE_OF_HEIGHT = 0.3;
 
 /**
  * The frame of every screen, top to bottom: header, alert banner, `patient` banner, cache
- * banner, `top` (filters or a scanner), content, and the `footer` that pins the main action.
+ * banner, `top` (filters or a scanner, edge to edge), content, and the `footer` that pins the main action.
  * With a `query`, `children` and `footer` may be functions of its data, and wait for it.
  * `scroll={false}` is for content that scrolls itself, such as an ItemList.
  */
@@ -38,7 +39,6 @@ const Screen = ({
   children,
 }) => {
   const navigation = useNavigation();
-  const inFront = useIsFocused();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -56,33 +56,36 @@ const Screen = ({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenHeader
-        {...{ title, action, progress, inFront }}
+        {...{ title, action, progress }}
         onBack={onBack ?? (inTab ? undefined : navigation.goBack)}
       />
       <AlertBanner />
-      <UnsentBanner />
+      <PinnedText>
+        <UnsentBanner />
+      </PinnedText>
       {patient && (
         <PatientBanner
           patient={patient}
           maxHeight={height * BANNER_SHARE_OF_HEIGHT}
         />
       )}
-      {query && <CacheBanner query={query} />}
-      {top}
+      <PinnedText>{query && <CacheBanner query={query} />}</PinnedText>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {content}
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          {top}
+          <View style={styles.content}>{content}</View>
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{content}</View>
+        <>
+          <PinnedText>{top}</PinnedText>
+          <View style={styles.fill}>{content}</View>
+        </>
       )}
       {actions ? (
         <View style={styles.footer}>
-          <View style={styles.actions}>{actions}</View>
+          <View style={styles.actions}>
+            <PinnedText>{actions}</PinnedText>
+          </View>
         </View>
       ) : null}
       {!inTab && (

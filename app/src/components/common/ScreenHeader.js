@@ -1,20 +1,33 @@
+import { useContext } from "react";
+import { NavigationContext, useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TARGET, colors, space, tones } from "../../constant/theme";
+import {
+  PINNED_TEXT_SCALE,
+  TARGET,
+  colors,
+  space,
+  tones,
+} from "../../constant/theme";
 import { useSession } from "../../services/session";
 import AppText from "./AppText";
 import FlowProgress from "./FlowProgress";
 import IconButton from "./IconButton";
 
+// Its own component, so that a change of focus redraws nothing else.
+const FocusedStatusBar = (props) => useIsFocused() && <StatusBar {...props} />;
+
 /** Blue; or white, with a row of step icons, when given `progress`. */
-const ScreenHeader = ({ title, onBack, action, progress, inFront = true }) => {
+const ScreenHeader = ({ title, onBack, action, progress }) => {
   const { top } = useSafeAreaInsets();
   const demo = useSession((session) => session.signInOptions?.demo);
+  // Sign-in and the lock screen are outside the navigator.
+  const Bar = useContext(NavigationContext) ? FocusedStatusBar : StatusBar;
   const ink = progress ? colors.ink : colors.onAction;
   return (
     <View style={[progress ? styles.flow : styles.blue, { paddingTop: top }]}>
-      {inFront && <StatusBar style={progress ? "dark" : "light"} />}
+      <Bar style={progress ? "dark" : "light"} />
       {demo && (
         <AppText
           variant="badge"
@@ -39,6 +52,7 @@ const ScreenHeader = ({ title, onBack, action, progress, inFront = true }) => {
         <AppText
           role="heading"
           variant="title"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
           color={ink}
           style={styles.title}
         >

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, radius, space } from "../../constant/theme";
 import { useSession } from "../../services/session";
 import AlertBanner from "../alerts/AlertBanner";
-import AppText from "./AppText";
+import AppText, { PinnedText } from "./AppText";
 import IconButton from "./IconButton";
 import Row from "./Row";
 
@@ -34,9 +34,11 @@ const Sheet = ({ title, onClose, footer, children }) => {
         <View style={[styles.panel, { paddingBottom: bottom + space.l }]}>
           <AlertBanner />
           <Row style={styles.heading}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
+            <PinnedText>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+            </PinnedText>
             <IconButton
               icon="close"
               label="Close"
@@ -49,9 +51,13 @@ const Sheet = ({ title, onClose, footer, children }) => {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            <PinnedText pinned={false}>{children}</PinnedText>
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && (
+            <View style={styles.content}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
