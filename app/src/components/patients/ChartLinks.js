@@ -45,7 +45,13 @@ const ChartLinks = ({ patientId }) => {
 
 const styles = StyleSheet.create({
   grid: { rowGap: space.m, alignItems: "stretch" },
-  link: { flexBasis: "45%", flexGrow: 1, paddingRight: space.s },
+  // Two to a row, unless large text needs the whole row.
+  link: {
+    minWidth: "47.5%",
+    maxWidth: "100%",
+    flexGrow: 1,
+    paddingRight: space.s,
+  },
 });
 
 export default ChartLinks;

@@ -5,7 +5,7 @@ import Row from "../common/Row";
 
 /** The first line of a patient's card in a list. */
 const NameAndBed = ({ patient }) => (
-  <Row spread>
+  <Row spread wrap>
     <AppText variant="heading" style={styles.name}>
       {patient.name}
     </AppText>
@@ -16,8 +16,8 @@ const NameAndBed = ({ patient }) => (
 );
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
-  bed: { maxWidth: "40%", textAlign: "right" },
+  name: { flexShrink: 1 },
+  bed: { flexShrink: 1 },
 });
 
 export default NameAndBed;
