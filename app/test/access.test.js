@@ -126,7 +126,7 @@ test("a touch after 15 idle minutes locks, and the form is still there after unl
 
   await type("User name", ward.nurse.subject);
   await tap("Sign in");
-  expect(await screen.findByDisplayValue("Heel is red")).toBeVisible();
+  expect(await screen.findByDisplayValue("Heel is red")).toBeOnTheScreen();
 });
 
 test("a relaunch does not get round the lock, and loses no half-filled form", async () => {

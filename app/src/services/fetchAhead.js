@@ -16,6 +16,8 @@ export const AHEAD_REST = 2 * MINUTE;
 const MAX_AGE = 15 * MINUTE;
 // Leaves a browser's other connections for what the user is waiting on.
 const LANES = 2;
+// Someone on many units would otherwise make thousands of requests.
+const MAX_PATIENTS = 100;
 
 const needsFetching = ({ queryKey }) => {
   const state = queryClient.getQueryState(queryKey);
@@ -24,7 +26,8 @@ const needsFetching = ({ queryKey }) => {
 };
 
 /** Fetches what a clinician would need in a dead spot. Returns a function that stops it. */
-export const fetchAhead = (patients, units) => {
+export const fetchAhead = (listed, units) => {
+  const patients = listed.slice(0, MAX_PATIENTS);
   const queue = [
     ...patients.flatMap(({ id }) => [patientQuery(id), marQuery(id)]),
     ...units.map(({ id }) => patientListQuery(id)),

@@ -1,5 +1,6 @@
-export const draftsText = (count) =>
-  `${count} unsent ${count === 1 ? "draft" : "drafts"}`;
+import { countText } from "../../utils/countText";
+
+export const draftsText = (count) => countText(count, "unsent draft");
 
 export const DRAFT_STATES = {
   waiting: { text: "Waiting to send", tone: "warning", icon: "cloud-upload" },
