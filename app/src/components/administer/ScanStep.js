@@ -57,6 +57,12 @@ const ScanStep = ({ flow, onLeave }) => {
       {step === "wristband" && (pass.wristband || pass.target) && (
         <Notice text="Scan the wristband again. A scan lasts 10 minutes, and only while you stay with this patient." />
       )}
+      {step === "wristband" && pass.target && (
+        <Notice
+          tone="warning"
+          text="This dose is not recorded yet. What you entered is kept."
+        />
+      )}
       {recorded && <Notice tone="success" text={recorded} />}
       {waiting.length > 0 && (
         <Section title="To give now">

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from "react";
 import { useIsFocused } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import useWrite from "../../hooks/useWrite";
 import { administerDose, marQuery } from "../../services/marService";
 import { useUnconfirmedDose } from "../../services/unconfirmedDoses";
+import { randomId } from "../../utils/randomId";
 
 const RETRY_MS = 3000;
 
@@ -61,7 +61,7 @@ const useDoseSubmit = (patientId, { onGiven, onRefused }) => {
       error: write.error,
       reset: write.reset,
     },
-    send: (request) => write.run({ ...request, key: randomUUID() }),
+    send: (request) => write.run({ ...request, key: randomId() }),
   };
 };
 

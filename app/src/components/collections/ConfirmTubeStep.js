@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import {
   COLLECTION_CHECKS,
   collectionCautions,
@@ -29,7 +29,7 @@ const cautionsFor = (facts, typedVolume) => {
 
 /** Filled in from the order, so that a routine tube takes one tap. */
 const ConfirmTubeStep = ({ draw, frame }) => {
-  const { tube, facts, catalogue } = draw;
+  const { tube, facts, catalogue, typed } = draw;
   const online = useConnection((connection) => connection.online);
   // A retry repeats its scans to the second, so that the server knows it for the same request.
   const unconfirmedScans = useRef(null);
@@ -63,13 +63,18 @@ const ConfirmTubeStep = ({ draw, frame }) => {
     defaultValues: {
       tubeType: tube.type.name,
       volumeMl: tube.volumeMl,
+      ...typed.get(tube.labelCode),
       ...draw.entry,
     },
     send,
     onDone: draw.collected,
   });
   const { control } = form;
-  const cautions = cautionsFor(facts, form.watch("volumeMl"));
+  const values = form.watch();
+  useEffect(() => {
+    typed.set(tube.labelCode, values);
+  });
+  const cautions = cautionsFor(facts, values.volumeMl);
   const names = new Set([tube.type, ...catalogue].map(({ name }) => name));
 
   return (

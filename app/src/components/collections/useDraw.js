@@ -44,6 +44,8 @@ const useDraw = (chart, arrivalScan) => {
   const [tubesAtStart] = useState(tubes);
   const [state, dispatch] = useReducer(drawReducer, NEW_DRAW);
   const visiting = useRef(false);
+  // By label code. An interruption must not turn a short draw back into a full one.
+  const [typed] = useState(() => new Map());
 
   const plan = planDraw(tubes, startOfVisit(tubesAtStart), now);
   const chosen = tubes.find(({ labelCode }) => labelCode === state.chosen);
@@ -150,7 +152,7 @@ const useDraw = (chart, arrivalScan) => {
   }, [expired, leave]);
 
   return {
-    ...{ ...state, ...chart, plan, tube, facts },
+    ...{ ...state, ...chart, plan, tube, facts, typed },
     cancelled: tubes.filter(
       ({ status, labelCode }) =>
         status === "cancelled" &&
