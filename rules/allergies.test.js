@@ -34,6 +34,13 @@ test("the same drug, a named class, the penicillins and the heparins block", () 
     Augmentin > Amoxicillin
     PENICILIN-anaphylaxis > Piperacillin-Tazobactam
     Pen > Amoxicillin
+    pip/tazo > Amoxicillin
+    amp-sulb > Amoxicillin
+    PCN > Pip/Tazo 4.5 g
+    PCN > Amp / Sulbactam
+    latex/PCN/sulfa > Amoxicillin
+    clinda > Clindamycin
+    azithro > Azithromycin
     amoxycillin > Zosyn
     Co amoxiclav > Flucloxacillin
     Ampicillin > Bicillin L-A

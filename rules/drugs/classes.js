@@ -13,10 +13,10 @@ export const DRUG_CLASSES = {
     stem: /cilin$/,
     crossReacts: true,
     related: ["cephalosporins", "carbapenems"],
-    members: `amoxicillin, amox, amoxil, trimox, moxatag, larotid, wymox, polymox; ampicillin, principen, omnipen, penbritin;
+    members: `amoxicillin, amox, amoxil, trimox, moxatag, larotid, wymox, polymox; ampicillin, ampi, principen, omnipen, penbritin;
       benzylpenicillin, penicillin g, pen g, bicillin, pfizerpen, crystapen, benpen, permapen;
       phenoxymethylpenicillin, penicillin v, penicillin vk, pen v, pen vk, pen vee, veetids, pentids, betapen;
-      flucloxacillin, floxacillin, fluclox, floxapen; dicloxacillin, diclox, dynapen, dycill; cloxacillin;
+      flucloxacillin, floxacillin, fluclox, floxapen; dicloxacillin, diclox, dynapen, dycill; cloxacillin, clox;
       nafcillin, unipen, nallpen; oxacillin, bactocill; piperacillin, pipracil; ticarcillin, ticar;
       carbenicillin, geocillin; pivmecillinam, mecillinam, amdinocillin, selexid, pivya; temocillin`,
   },
@@ -50,8 +50,8 @@ export const DRUG_CLASSES = {
   macrolides: {
     names: "macrolide",
     stem: /thromicin$/,
-    members: `azithromycin, zithromax, z pak, z pack, zmax, azasite; clarithromycin, biaxin, klacid, klaricid;
-      erythromycin, erythrocin, ery tab, eryped, e mycin, ilosone, eryc, ilotycin; fidaxomicin, dificid; spiramycin`,
+    members: `azithromycin, azithro, zithromax, z pak, z pack, zmax, azasite; clarithromycin, biaxin, klacid, klaricid;
+      erythromycin, erythro, erythrocin, ery tab, eryped, e mycin, ilosone, eryc, ilotycin; fidaxomicin, dificid; spiramycin`,
   },
   fluoroquinolones: {
     names: "fluoroquinolone, quinolone",
@@ -67,7 +67,7 @@ export const DRUG_CLASSES = {
   },
   aminoglycosides: {
     names: "aminoglycoside",
-    members: `gentamicin, gent, garamycin, cidomycin; tobramycin, tobi, tobrex, tobradex, bethkis, nebcin; amikacin, amikin;
+    members: `gentamicin, gent, garamycin, cidomycin; tobramycin, tobra, tobi, tobrex, tobradex, bethkis, nebcin; amikacin, amikin;
       neomycin, neosporin, cortisporin, maxitrol; streptomycin; kanamycin; netilmicin; paromomycin; plazomicin, zemdri`,
   },
   glycopeptides: {
@@ -213,7 +213,7 @@ export const DRUG_CLASSES = {
 
 /** Ingredients with no class here, each followed by its other names. */
 export const OTHER_DRUGS = `acetaminophen, paracetamol, apap, tylenol, panadol, calpol, ofirmev;
-  clavulanate, clavulanic; sulbactam; tazobactam; avibactam; trimethoprim, tmp; clindamycin, cleocin, dalacin;
+  clavulanate, clavulanic; sulbactam; tazobactam; avibactam; trimethoprim, tmp; clindamycin, clinda, cleocin, dalacin;
   nitrofurantoin, macrobid, macrodantin; linezolid, zyvox; daptomycin, cubicin; rifampin, rifampicin;
   acyclovir, zovirax; nystatin; warfarin, coumadin, jantoven; fondaparinux, arixtra; clopidogrel, plavix;
   digoxin, lanoxin; amiodarone, cordarone, pacerone; hydralazine, apresoline; hydroxyzine, atarax, vistaril;
@@ -231,8 +231,11 @@ export const COMBINATIONS = {
     "amoxicillin",
     "clavulanate",
   ],
-  unasyn: ["ampicillin", "sulbactam"],
-  "zosyn, tazocin, pip tazo, pip taz": ["piperacillin", "tazobactam"],
+  "unasyn, amp sulbactam, amp sulb, amp sul": ["ampicillin", "sulbactam"],
+  "zosyn, tazocin, pip tazo, pip taz, pip tazobactam": [
+    "piperacillin",
+    "tazobactam",
+  ],
   timentin: ["ticarcillin", "clavulanate"],
   "co fluampicil": ["flucloxacillin", "ampicillin"],
   prevpac: ["amoxicillin", "clarithromycin", "lansoprazole"],

@@ -87,13 +87,19 @@ const isLabFinding = ([first, second]) =>
   /^(low|high|raised|elevated)$/.test(first) &&
   !/^(molecular|dose)$/.test(second);
 
+// A slash parts two drugs, unless the words on its sides are one name: "pip/tazo".
+const joinSlashedNames = (text) =>
+  text.replace(/\b([a-z]+) ?\/ ?(?=([a-z]+))/gi, (slashed, left, right) =>
+    exactTerms.has((left + right).toLowerCase()) ? `${left} ` : slashed,
+  );
+
 // A ward gives the same few drugs all day.
 const partsByText = new Map();
 
 const readText = (text) => {
   if (!partsByText.has(text)) {
     if (partsByText.size >= REMEMBERED_TEXTS) partsByText.clear();
-    const parts = partsOf(text).map((words) =>
+    const parts = partsOf(joinSlashedNames(text)).map((words) =>
       isLabFinding(words) ? words.slice(2) : words,
     );
     partsByText.set(text, parts.map(readPart));
