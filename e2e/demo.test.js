@@ -4,12 +4,18 @@ import { standIn } from "../testing/standIn.js";
 import { journey } from "./support/journey.js";
 
 const server = await standIn({ mode: "demo", seed: seedDemo });
-const nurse = await server.signIn("clinician");
 
 journey(
   "a newcomer gives a dose with the demo's page of barcodes",
   async (openPhone) => {
-    const phone = await openPhone(server, nurse);
+    const phone = await openPhone(server);
+    // Opened from another machine over plain HTTP, a browser has neither.
+    await phone.context.addInitScript(() => {
+      delete Crypto.prototype.randomUUID;
+      delete Crypto.prototype.subtle;
+    });
+    await phone.page.reload();
+    await phone.signIn("clinician");
     await phone.see("every person here is invented");
     const sheet = await phone.context.newPage();
     await sheet.goto(`${server.url}/demo/codes`);

@@ -34,10 +34,10 @@ const bodyOfSuccess = (method, path, answer) => {
   return answer.body;
 };
 
-const signIn = async (url, standIn, secret) => {
+const signIn = async (url, prove) => {
   const client = {};
   const renew = async () => {
-    const body = { standIn, secret };
+    const body = await prove();
     const answer = await send(url, "POST", "/auth/sso", { body });
     Object.assign(client, bodyOfSuccess("POST", "/auth/sso", answer));
     client.id = client.user.id;
@@ -82,7 +82,8 @@ export const connect = (url, { secret } = {}) => {
   };
   return {
     url,
-    signIn: (subject) => signIn(url, subject, secret),
+    signIn: (standIn) => signIn(url, () => ({ standIn, secret })),
+    signInWith: (prove) => signIn(url, prove),
     send: (method, path, options) => send(url, method, path, options),
     setConditions: (conditions) => control("conditions", conditions),
     advance: ({ hours = 0, minutes = 0, seconds = 0 }) =>

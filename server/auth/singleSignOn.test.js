@@ -14,6 +14,7 @@ import {
   startIdentityProvider,
 } from "../../testing/identityProvider.js";
 import { standIn } from "../../testing/standIn.js";
+import { createWard } from "../../testing/ward.js";
 import { initialise } from "./init.js";
 
 const provider = await startIdentityProvider();
@@ -60,6 +61,34 @@ test("a member signs in, and the result works only once", async () => {
   assert.equal(user.role, "admin");
   const me = await server.send("GET", "/me", { token });
   assert.equal(me.body.organisation.name, "St Brigid's");
+});
+
+test("a co-signer signs in inline, once, and the giver's session goes on", async () => {
+  const ward = await createWard({
+    ...server,
+    signIn: (subject) =>
+      server.signInWith(() => prove(subject === "admin" ? "e1001" : subject)),
+  });
+  const patient = await ward.admit();
+  const cosignIdentity = await prove(ward.cosigner.subject);
+  const give = async (name) => {
+    const medication = await ward.stock({ name, highAlert: true });
+    const { medOrder } = await ward.prescribe(patient, medication, {
+      prn: true,
+    });
+    return ward.nurse.send("POST", `/med-orders/${medOrder.id}/administer`, {
+      wristbandCode: patient.wristbandCode,
+      barcode: medication.barcode,
+      givenAmount: 50,
+      cosignIdentity,
+    });
+  };
+  const { body } = await give("Morphine");
+  assert.deepEqual(
+    [body.givenBy, body.cosignedBy],
+    [ward.nurse.id, ward.cosigner.id],
+  );
+  assert.equal((await give("Heparin")).body.check, "cosign");
 });
 
 test("someone whom the provider knows and the organisation does not is sent to IT", async () => {
