@@ -62,7 +62,9 @@ export const requireIds = async (context, table, ids, field) => {
 };
 
 export const unknownId = (field) =>
-  Refusal.ofField(field, "No record has this id.", "not-found");
+  field === "id"
+    ? new Refusal("not-found", "No record has this id.", { field })
+    : Refusal.ofField(field, "No record has this id.", "not-found");
 
 /** Saves an admin's edit, unless the record changed after the `version` that they saw. */
 export const updateVersioned = async (

@@ -3,7 +3,7 @@ import { openScreen } from "../../navigation/navigationRef";
 import { changeRecord } from "../../services/recordService";
 import PrintButtons from "../collections/PrintButtons";
 import Button from "../common/Button";
-import ConfirmSheet from "../documentation/ConfirmSheet";
+import ConfirmSheet from "../common/ConfirmSheet";
 
 const MOVES = {
   admitted: {

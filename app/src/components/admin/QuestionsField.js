@@ -1,14 +1,14 @@
-import { randomUUID } from "expo-crypto";
 import { useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { space } from "../../constant/theme";
+import { randomId } from "../../utils/randomId";
 import Button from "../common/Button";
 import Field from "../common/Field";
 import QuestionCard from "./QuestionCard";
 
 // The key is made once and never reused, so renaming a field keeps its answers with it.
 const newQuestion = () => ({
-  key: `field-${randomUUID().slice(0, 8)}`,
+  key: `field-${randomId(4)}`,
   label: "",
   type: null,
   options: "",

@@ -8,7 +8,7 @@ import ErrorNotice from "../common/ErrorNotice";
 import FormField from "../common/FormField";
 import Screen from "../common/Screen";
 import ClashNotice from "./ClashNotice";
-import DiscardGuard from "./DiscardGuard";
+import DiscardGuard from "../common/DiscardGuard";
 import RecordActions from "./RecordActions";
 import useRecordForm from "./useRecordForm";
 

@@ -5,7 +5,7 @@ import { space } from "../../constant/theme";
 import { useConnection } from "../../services/connection";
 import { buzzRefused } from "../../services/feedback";
 import { reportNearMiss } from "../../services/marService";
-import DiscardGuard from "../admin/DiscardGuard";
+import DiscardGuard from "../common/DiscardGuard";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -43,6 +43,7 @@ const ConfirmStep = ({ flow, openBy }) => {
     onChange: (value) => act("typed", { details: { [name]: value } }),
   });
 
+  const hasTyped = Object.values(pass.details).some(Boolean);
   // A dose that is being sent stays in hand until its verdict comes.
   const putDown = () => !submit.busy && act("putDown");
 
@@ -66,7 +67,7 @@ const ConfirmStep = ({ flow, openBy }) => {
       flow={flow}
       title="Confirm dose"
       stage={2}
-      onBack={pass.details.note ? undefined : putDown}
+      onBack={hasTyped ? undefined : putDown}
       footer={
         <>
           <ErrorNotice
@@ -128,7 +129,7 @@ const ConfirmStep = ({ flow, openBy }) => {
         withNote={!hasWarnings}
         needsNote={verdict.needsNote}
       />
-      <DiscardGuard when={Boolean(pass.details.note)} />
+      <DiscardGuard when={hasTyped} />
     </StepScreen>
   );
 };

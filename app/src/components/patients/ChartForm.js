@@ -2,7 +2,7 @@ import { useState } from "react";
 import useLeaveWhen from "../../hooks/useLeaveWhen";
 import usePatient from "../../hooks/usePatient";
 import useSchemaForm from "../../hooks/useSchemaForm";
-import DiscardGuard from "../admin/DiscardGuard";
+import DiscardGuard from "../common/DiscardGuard";
 import Button from "../common/Button";
 import ErrorNotice from "../common/ErrorNotice";
 import FormField from "../common/FormField";

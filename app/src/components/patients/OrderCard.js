@@ -11,7 +11,7 @@ import Button from "../common/Button";
 import Card from "../common/Card";
 import ErrorNotice from "../common/ErrorNotice";
 import Row from "../common/Row";
-import ConfirmSheet from "../documentation/ConfirmSheet";
+import ConfirmSheet from "../common/ConfirmSheet";
 
 const KIND_NAMES = {
   med: "Medication",

@@ -1,4 +1,4 @@
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import MeasurementFields from "../../components/alerts/MeasurementFields";
 import useReportForm from "../../components/alerts/useReportForm";
 import Button from "../../components/common/Button";

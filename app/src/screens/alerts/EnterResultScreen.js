@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useFieldArray } from "react-hook-form";
 import { MAX_REPORT_SIZE } from "@bedside/rules/forms/result";
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import RecordField from "../../components/admin/RecordField";
 import LabOrderField from "../../components/alerts/LabOrderField";
 import MeasurementFields from "../../components/alerts/MeasurementFields";

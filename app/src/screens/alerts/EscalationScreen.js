@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { escalationForm } from "@bedside/rules/forms/result";
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import RecordField from "../../components/admin/RecordField";
 import Button from "../../components/common/Button";
 import ErrorNotice from "../../components/common/ErrorNotice";

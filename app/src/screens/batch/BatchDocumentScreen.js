@@ -1,6 +1,6 @@
 import { useReducer, useState } from "react";
 import { readEntryValues } from "@bedside/rules/entryValues";
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import BatchFill from "../../components/batch/BatchFill";
 import BatchOutcome from "../../components/batch/BatchOutcome";
 import {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { editFailures } from "@bedside/rules/entryEdits";
 import { answersFor, readEntryValues } from "@bedside/rules/entryValues";
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import AppText from "../../components/common/AppText";
 import Button from "../../components/common/Button";
 import ErrorNotice from "../../components/common/ErrorNotice";

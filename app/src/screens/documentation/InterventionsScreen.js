@@ -4,7 +4,7 @@ import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
 import Section from "../../components/common/Section";
 import AddTemplateSheet from "../../components/documentation/AddTemplateSheet";
-import ConfirmSheet from "../../components/documentation/ConfirmSheet";
+import ConfirmSheet from "../../components/common/ConfirmSheet";
 import InterventionCard from "../../components/documentation/InterventionCard";
 import useMe from "../../hooks/useMe";
 import usePatient from "../../hooks/usePatient";

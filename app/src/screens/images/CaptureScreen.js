@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { captionForm } from "@bedside/rules/forms/chart";
-import DiscardGuard from "../../components/admin/DiscardGuard";
+import DiscardGuard from "../../components/common/DiscardGuard";
 import Button from "../../components/common/Button";
 import ErrorNotice from "../../components/common/ErrorNotice";
 import FormField from "../../components/common/FormField";

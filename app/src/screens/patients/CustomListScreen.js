@@ -7,7 +7,7 @@ import FilterTabs from "../../components/common/FilterTabs";
 import ItemList from "../../components/common/ItemList";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
-import ConfirmSheet from "../../components/documentation/ConfirmSheet";
+import ConfirmSheet from "../../components/common/ConfirmSheet";
 import ListNameSheet from "../../components/patients/ListNameSheet";
 import PatientTick from "../../components/patients/PatientTick";
 import useMe from "../../hooks/useMe";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import AppText from "../../components/common/AppText";
 import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
-import ConfirmSheet from "../../components/documentation/ConfirmSheet";
+import ConfirmSheet from "../../components/common/ConfirmSheet";
 import DraftCard from "../../components/drafts/DraftCard";
 import { discardDraft } from "../../services/draftQueue";
 import { useUnsent } from "../../services/draftStore";

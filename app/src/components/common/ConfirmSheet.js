@@ -1,8 +1,8 @@
 import useWrite from "../../hooks/useWrite";
-import AppText from "../common/AppText";
-import Button from "../common/Button";
-import ErrorNotice from "../common/ErrorNotice";
-import Sheet from "../common/Sheet";
+import AppText from "./AppText";
+import Button from "./Button";
+import ErrorNotice from "./ErrorNotice";
+import Sheet from "./Sheet";
 
 /** Asks before a write that ends something. */
 const ConfirmSheet = ({

@@ -5,9 +5,9 @@ import {
   useRoute,
 } from "@react-navigation/native";
 import { Platform } from "react-native";
-import AppText from "../common/AppText";
-import Button from "../common/Button";
-import Sheet from "../common/Sheet";
+import AppText from "./AppText";
+import Button from "./Button";
+import Sheet from "./Sheet";
 
 const holdPage = (unload) => unload.preventDefault();
 
