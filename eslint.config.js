@@ -87,6 +87,13 @@ export default [
         "top",
       ],
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportSpecifier[imported.name='randomUUID']",
+          message: "A browser has none over plain HTTP. Use utils/randomId.",
+        },
+      ],
       ...forbidImports("**/server/**"),
     },
   },

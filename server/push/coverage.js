@@ -38,13 +38,11 @@ const readCoverage = {
       fallbackContactIds(context),
     ]);
     const people = (test) =>
-      users
-        .filter(test)
-        .map(({ id, displayName, reachable }) => ({
-          id,
-          displayName,
-          reachable,
-        }));
+      users.filter(test).map(({ id, displayName, reachable }) => ({
+        id,
+        displayName,
+        reachable,
+      }));
     const isClinician = ({ role }) => role === "clinician";
     const coverageOf = ({ escalationUserIds, ...unit }) => {
       const clinicians = people(

@@ -1,4 +1,4 @@
-import { randomUUID } from "expo-crypto";
+import { randomId } from "../../utils/randomId";
 import { sendPushToken } from "../alertService";
 import { deleteSecret, readSecret, writeSecret } from "../secretStore";
 import { serverAddress } from "../serverAddress";
@@ -95,7 +95,7 @@ export const createSocketChannel = () => {
       const mine = ++generation;
       const earlier = await readRegistration();
       const sameUser = earlier?.userId === userId;
-      const next = sameUser ? earlier.token : randomUUID() + randomUUID();
+      const next = sameUser ? earlier.token : randomId(32);
       if (!sameUser) {
         token = null;
         hangUp();
