@@ -1,21 +1,17 @@
 import { matchAllergies } from "./allergies.js";
 import { amountText } from "./amounts.js";
 import { lastDoseOf, orderOf, recentDosesOfDrug } from "./doseHistory.js";
-import { nameWords } from "./names.js";
 import { frequencyText, intervalOf } from "./schedule.js";
+import { isSameTest } from "./testNames.js";
 import { HOUR, durationText, ms, timeText } from "./time.js";
 
 const RECENT = 2 * HOUR;
-
-const resultKey = (name) => nameWords(name).join(" ");
 
 /** The latest result under each name that a medication watches: `[{name, result}]`. */
 export const watchedResults = (mar, { watchResults }) =>
   watchResults.map((name) => ({
     name,
-    result: mar.results.find(
-      (result) => resultKey(result.name) === resultKey(name),
-    ),
+    result: mar.results.find((result) => isSameTest(result.name, name)),
   }));
 
 const agoText = (dose, now) =>

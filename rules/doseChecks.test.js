@@ -155,8 +155,8 @@ const elsewhere = (minutes) => ({
   orders: [otherOrder],
   items: [given(minutes, { medOrderId: "p" })],
 });
-const potassium = (critical) => ({
-  name: "POTASSIUM",
+const potassium = (critical, name = "POTASSIUM") => ({
+  name,
   value: "6.4",
   unit: "mmol/L",
   critical,
@@ -180,6 +180,21 @@ table("each caution, on both sides", cautioned, [
   ["", { patient: { allergies: ["Sulfa"] } }],
   ["critical-result", { results: [potassium(true)] }],
   ["", { results: [potassium(false), potassium(true)] }],
+  [
+    "critical-result",
+    {
+      results: [potassium(true, "Potassium [Moles/volume] in Serum or Plasma")],
+    },
+  ],
+  [
+    "critical-result",
+    {
+      results: [
+        potassium(false, "Potassium (urine)"),
+        potassium(true, "Serum potassium"),
+      ],
+    },
+  ],
   ["level-pending", level(0)],
   ["level-pending", { ...level(-30), now: at(-55) }],
   ["level-pending", level(-719)],

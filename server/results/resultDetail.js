@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { isSameTest } from "@bedside/rules/testNames";
 import { HOUR, later } from "@bedside/rules/time";
 import { findLoop } from "../criticalResults/loops.js";
 import { presentLoop } from "../criticalResults/presentLoop.js";
@@ -69,19 +70,20 @@ const earlierValues = async (context, result) => {
 const watchingDoses = async ({ db, now }, result) => {
   const { rows } = await sql`
     select * from (
-      select "medOrders".id, medications.name, prn,
+      select "medOrders".id, medications.name, prn, "watchResults",
         (select min("scheduledAt") from doses
          where "medOrderId" = "medOrders".id and "patientId" = ${result.patientId} and status = 'due') as "scheduledAt"
       from "medOrders"
       join orders on orders.id = "orderId"
       join medications on medications.id = "medicationId"
       where "medOrders"."patientId" = ${result.patientId} and ${isOpen}
-        and exists (select from unnest("watchResults") watched where lower(watched) = lower(${result.name}))
     ) watching
     where prn or "scheduledAt" < ${later(now, DOSES_AHEAD)}
     order by "scheduledAt"
   `.execute(db);
-  return rows;
+  return rows.flatMap(({ watchResults, ...dose }) =>
+    watchResults.some((name) => isSameTest(name, result.name)) ? dose : [],
+  );
 };
 
 /** Everything on the result screen, for a result of `context.patient`. */
